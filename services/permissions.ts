@@ -1,0 +1,2 @@
+/** `undetermined`: the system prompt can still be shown. `denied`: only system settings can grant it. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
