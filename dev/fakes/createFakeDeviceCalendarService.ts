@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns';
 import type { StateStorage } from 'zustand/middleware';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -7,6 +6,7 @@ import {
   DeviceCalendarError,
   type DeviceCalendarService,
 } from '@/services/deviceCalendar/DeviceCalendarService';
+import { overlapsWindow } from '@/services/deviceCalendar/overlapsWindow';
 
 import { createPersistedStore } from './createPersistedStore';
 import {
@@ -56,9 +56,7 @@ export function createFakeDeviceCalendarService(
       if (!calendar) {
         throw new DeviceCalendarError('calendar_missing', `No calendar has id "${calendarId}".`);
       }
-      return calendar.occurrences.filter(
-        ({ start, end }) => parseISO(start) < window.end && parseISO(end) > window.start,
-      );
+      return calendar.occurrences.filter((occurrence) => overlapsWindow(occurrence, window));
     },
   };
 }
