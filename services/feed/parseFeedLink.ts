@@ -2,6 +2,7 @@ import { FeedDownloadError } from './FeedDownloader';
 
 const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const ENCLOSING_CHARACTERS = /^[\s<"'“‘]+|[\s>"'”’]+$/g;
+const PUNCTUATION_AFTER_EXTENSION = /(\.ics)[.,;]$/i;
 const SCHEME = /^([a-z][a-z\d+.-]*):\/+/i;
 const MAX_LINK_LENGTH = 2048;
 
@@ -24,7 +25,10 @@ export function parseFeedLink(link: string): URL {
   if (link.length > MAX_LINK_LENGTH) {
     throw createInvalidLinkError(`length ${link.length} exceeds ${MAX_LINK_LENGTH}`);
   }
-  const text = link.replace(INVISIBLE_CHARACTERS, '').replace(ENCLOSING_CHARACTERS, '');
+  const text = link
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(ENCLOSING_CHARACTERS, '')
+    .replace(PUNCTUATION_AFTER_EXTENSION, '$1');
   const scheme = SCHEME.exec(text)?.[1]?.toLowerCase();
   const protocol = PROTOCOL_BY_SCHEME.get(scheme ?? 'http');
   if (!protocol) throw createInvalidLinkError(`unsupported scheme "${scheme}"`);
