@@ -1,6 +1,6 @@
 import { addDays, lightFormat } from 'date-fns';
 import * as ExpoCalendar from 'expo-calendar';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 
 import { createNativeDeviceCalendarService } from './createNativeDeviceCalendarService';

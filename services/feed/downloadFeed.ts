@@ -1,4 +1,4 @@
-import axios, { isAxiosError } from 'axios';
+import { create as createAxios, isAxiosError } from 'axios';
 
 import {
   FeedDownloadError,
@@ -10,7 +10,7 @@ const MAX_FEED_BYTES = MAX_FEED_MEGABYTES * 1024 * 1024;
 const DEFAULT_TIMEOUT_MS = 30_000;
 
 // A separate instance, so that the API client's bearer header never reaches a feed host.
-const feedClient = axios.create({
+const feedClient = createAxios({
   headers: { Accept: 'text/calendar, */*;q=0.8' },
   responseType: 'text',
   withCredentials: false,
