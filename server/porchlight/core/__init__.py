@@ -1,0 +1,1 @@
+"""Settings, database, clock, errors, email and rate limits."""
