@@ -1,0 +1,1 @@
+"""Scopes, cursors, mutations and live updates. Knows no domain."""
