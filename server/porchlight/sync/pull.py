@@ -10,7 +10,7 @@ from sqlmodel import col
 from porchlight.core.context import Context
 from porchlight.sync.cursor import ScopePosition, decode_cursor, encode_cursor
 from porchlight.sync.entity import Entity
-from porchlight.sync.models import SyncCommit, SyncedSyncRemoval, SyncScope, get_table_name
+from porchlight.sync.models import SyncCommit, SyncedRow, SyncRemoval, SyncScope, get_table_name
 from porchlight.sync.scopes import build_readable_scopes_query
 
 _COMMIT_TOKEN_QUERY = select(col(SyncCommit.token)).where(

@@ -1,0 +1,3 @@
+import { runVenvProgram } from './python';
+
+runVenvProgram('python', process.argv.slice(2));

@@ -1,0 +1,845 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+
+export interface paths {
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Pull Changes
+         * @description Returns what changed since the cursor `since`, or everything without one.
+         */
+        get: operations["pull_changes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/mutations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Push Mutations
+         * @description Applies the mutations in order, each in its own transaction and at most once.
+         */
+        post: operations["push_mutations"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Check Health
+         * @description Replies 200 while the database answers, and 503 otherwise.
+         */
+        get: operations["check_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/ping": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        /**
+         * Answer Ping
+         * @description Replies without touching the database.
+         */
+        head: operations["answer_ping"];
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/email": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Request Sign In Email
+         * @description Sends a link and a code. The reply is the same whether or not the address has an account.
+         */
+        post: operations["request_sign_in_email"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Verify Email
+         * @description Exchanges the code or the link's token for a session, creating the account if needed.
+         */
+        post: operations["verify_email"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/session": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Sign Out */
+        delete: operations["sign_out"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Sign Out Everywhere */
+        delete: operations["sign_out_everywhere"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/circles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Circle */
+        post: operations["create_circle"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** CircleMemberRow */
+        CircleMemberRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId: string;
+            /** Userid */
+            userId: string | null;
+            /** Guardianid */
+            guardianId: string | null;
+            /** Name */
+            name: string;
+            kind: components["schemas"]["MemberKind"];
+            role: components["schemas"]["MemberRole"];
+            color: components["schemas"]["MemberColor"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** CircleRow */
+        CircleRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /** Name */
+            name: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Ishousehold */
+            isHousehold: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** CreateCircleRequest */
+        CreateCircleRequest: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /** Name */
+            name: string;
+            /** Ishousehold */
+            isHousehold: boolean;
+        };
+        /** ErrorBody */
+        ErrorBody: {
+            /** Code */
+            code: string;
+            /** Detail */
+            detail: string;
+            /** Message */
+            message: string;
+            /** Field */
+            field?: string | null;
+        };
+        /** HealthReply */
+        HealthReply: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "ok";
+        };
+        /**
+         * MemberColor
+         * @enum {string}
+         */
+        MemberColor: "green" | "blue" | "pink" | "yellow" | "purple" | "orange";
+        /**
+         * MemberKind
+         * @enum {string}
+         */
+        MemberKind: "account" | "tracked";
+        /**
+         * MemberRole
+         * @enum {string}
+         */
+        MemberRole: "owner" | "member";
+        /** Mutation */
+        Mutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Entity */
+            entity: string;
+            /**
+             * Action
+             * @enum {string}
+             */
+            action: "create" | "update" | "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            /** Values */
+            values: {
+                [key: string]: unknown;
+            };
+        };
+        /** MutationOutcome */
+        MutationOutcome: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            error: components["schemas"]["ErrorBody"] | null;
+        };
+        /** MutationsReply */
+        MutationsReply: {
+            /** Results */
+            results: components["schemas"]["MutationOutcome"][];
+        };
+        /** MutationsRequest */
+        MutationsRequest: {
+            /** Mutations */
+            mutations: {
+                /**
+                 * Id
+                 * Format: uuid
+                 */
+                id: string;
+                /**
+                 * Entity
+                 * @constant
+                 */
+                entity: "user";
+                /**
+                 * Action
+                 * @constant
+                 */
+                action: "update";
+                /**
+                 * Rowid
+                 * Format: uuid
+                 */
+                rowId: string;
+                /**
+                 * Editedat
+                 * Format: date-time
+                 */
+                editedAt: string;
+                values: components["schemas"]["PartialProfileFields"];
+            }[];
+        };
+        /**
+         * NudgeActions
+         * @description The buttons on the notification.
+         * @enum {string}
+         */
+        NudgeActions: "none" | "done_or_snooze" | "drive";
+        /** NudgeRow */
+        NudgeRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            targetType: components["schemas"]["TargetType"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            /** Kind */
+            kind: string;
+            /** Attempt */
+            attempt: number;
+            /**
+             * Fireat
+             * Format: date-time
+             */
+            fireAt: string;
+            /** Expiresat */
+            expiresAt: string | null;
+            status: components["schemas"]["NudgeStatus"];
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+            actions: components["schemas"]["NudgeActions"];
+        };
+        /**
+         * NudgeStatus
+         * @enum {string}
+         */
+        NudgeStatus: "scheduled" | "sent";
+        /** PartialProfileFields */
+        PartialProfileFields: {
+            /** Displayname */
+            displayName?: string;
+            /** Timezone */
+            timeZone?: string;
+            /** Locale */
+            locale?: string;
+            /** Uses24Hourclock */
+            uses24HourClock?: boolean;
+            /** Isonboarded */
+            isOnboarded?: boolean;
+            tone?: components["schemas"]["Tone"];
+            /** Quietstart */
+            quietStart?: string;
+            /** Quietend */
+            quietEnd?: string;
+            /** Rideemailsenabled */
+            rideEmailsEnabled?: boolean;
+        };
+        /**
+         * Plan
+         * @enum {string}
+         */
+        Plan: "solo" | "household" | "founders";
+        /** Removal */
+        Removal: {
+            /** Entity */
+            entity: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
+        /** SessionReply */
+        SessionReply: {
+            /** Token */
+            token: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+        };
+        /** SignInEmailRequest */
+        SignInEmailRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+        };
+        /** SyncReply */
+        SyncReply: {
+            /** Cursor */
+            cursor: string;
+            /**
+             * Servertime
+             * Format: date-time
+             */
+            serverTime: string;
+            /**
+             * Scopeids
+             * @description Every readable scope. Drop the rows of any other.
+             */
+            scopeIds: string[];
+            /**
+             * Snapshotscopeids
+             * @description Scopes sent whole. Replace their rows.
+             */
+            snapshotScopeIds: string[];
+            /**
+             * Removals
+             * @description Apply these before `rows`.
+             */
+            removals: components["schemas"]["Removal"][];
+            rows: components["schemas"]["SyncRows"];
+        };
+        /** SyncRows */
+        SyncRows: {
+            /** User */
+            user?: components["schemas"]["UserRow"][];
+            /** Circle */
+            circle?: components["schemas"]["CircleRow"][];
+            /** Circlemember */
+            circleMember?: components["schemas"]["CircleMemberRow"][];
+            /** Nudge */
+            nudge?: components["schemas"]["NudgeRow"][];
+        };
+        /**
+         * TargetType
+         * @enum {string}
+         */
+        TargetType: "task" | "item" | "leg" | "refill";
+        /**
+         * Tone
+         * @enum {string}
+         */
+        Tone: "gentle" | "firm";
+        /** UserRow */
+        UserRow: {
+            /** Displayname */
+            displayName: string;
+            /** Timezone */
+            timeZone: string;
+            /** Locale */
+            locale: string;
+            /** Uses24Hourclock */
+            uses24HourClock: boolean;
+            /** Isonboarded */
+            isOnboarded: boolean;
+            tone: components["schemas"]["Tone"];
+            /** Quietstart */
+            quietStart: string;
+            /** Quietend */
+            quietEnd: string;
+            /** Rideemailsenabled */
+            rideEmailsEnabled: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /** Email */
+            email: string;
+            plan: components["schemas"]["Plan"];
+            /** Planrenewsat */
+            planRenewsAt: string | null;
+            /** Entitleduntil */
+            entitledUntil: string | null;
+            /** Aiassistsused */
+            aiAssistsUsed: number;
+            /** Aiperiodstart */
+            aiPeriodStart: string | null;
+        };
+        /** VerifyRequest */
+        VerifyRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /**
+             * Secret
+             * @description The 6-digit code, or the link's token.
+             */
+            secret: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    pull_changes: {
+        parameters: {
+            query?: {
+                since?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncReply"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    push_mutations: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MutationsRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MutationsReply"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    check_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthReply"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    answer_ping: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    request_sign_in_email: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInEmailRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    verify_email: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerifyRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionReply"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    sign_out_everywhere: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_circle: {
+        parameters: {
+            query?: never;
+            header: {
+                "Idempotency-Key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateCircleRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+}

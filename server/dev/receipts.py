@@ -1,0 +1,5 @@
+"""A `ReceiptVerifier` that accepts the receipts of the app's fake store."""
+
+
+class FakeStoreReceiptVerifier:
+    pass

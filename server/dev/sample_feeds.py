@@ -1,0 +1,5 @@
+"""Serves sample ICS feeds, dated relative to the dev clock."""
+
+from fastapi import APIRouter
+
+router = APIRouter()

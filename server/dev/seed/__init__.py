@@ -1,0 +1,1 @@
+"""The sample accounts and their records, dated relative to the dev clock."""

@@ -1,0 +1,347 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+import sqlmodel.sql.sqltypes
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "queued_email",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ciphertext", sa.LargeBinary(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=True),
+        sa.Column("scope_id", sa.Uuid(), nullable=True),
+        sa.Column("send_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_email")),
+    )
+    op.create_index(op.f("ix_queued_email_person_id"), "queued_email", ["person_id"], unique=False)
+    op.create_index(op.f("ix_queued_email_send_at"), "queued_email", ["send_at"], unique=False)
+    op.create_table(
+        "rate_limit_counter",
+        sa.Column("key_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("resets_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counter")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counter_resets_at"), "rate_limit_counter", ["resets_at"], unique=False
+    )
+    op.create_table(
+        "sign_in_challenge",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_challenge")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_challenge_email"), "sign_in_challenge", ["email"], unique=False
+    )
+    op.create_table(
+        "sync_scope",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("commit_token", sa.Integer(), nullable=False),
+        sa.Column("table_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_scope")),
+    )
+    op.create_table(
+        "circle",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("is_household", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_circle_scope_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_circle")),
+    )
+    op.create_index(op.f("ix_circle_owner_id"), "circle", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_circle_scope_id_version"), "circle", ["scope_id", "version"], unique=False
+    )
+    op.create_table(
+        "circle_member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("guardian_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("account", "tracked", name="memberkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "member", name="memberrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "color",
+            sa.Enum(
+                "green",
+                "blue",
+                "pink",
+                "yellow",
+                "purple",
+                "orange",
+                name="membercolor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_circle_member_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_circle_member")),
+        sa.UniqueConstraint(
+            "scope_id", "person_id", name=op.f("uq_circle_member_scope_id_person_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_circle_member_person_id"), "circle_member", ["person_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_circle_member_scope_id_version"),
+        "circle_member",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_circle_member_user_id"), "circle_member", ["user_id"], unique=False)
+    op.create_table(
+        "mutation_result",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("error", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_mutation_result_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", "user_id", name=op.f("pk_mutation_result")),
+    )
+    op.create_index(
+        op.f("ix_mutation_result_created_at"), "mutation_result", ["created_at"], unique=False
+    )
+    op.create_table(
+        "nudge",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "task", "item", "leg", "refill", name="targettype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column("fire_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("scheduled", "sent", name="nudgestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "actions",
+            sa.Enum(
+                "none", "done_or_snooze", "drive", name="nudgeactions", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_nudge_scope_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_nudge")),
+    )
+    op.create_index(op.f("ix_nudge_fire_at"), "nudge", ["fire_at"], unique=False)
+    op.create_index(op.f("ix_nudge_recipient_id"), "nudge", ["recipient_id"], unique=False)
+    op.create_index(
+        "ix_nudge_scheduled",
+        "nudge",
+        ["fire_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'scheduled'"),
+    )
+    op.create_index(
+        op.f("ix_nudge_scope_id_version"), "nudge", ["scope_id", "version"], unique=False
+    )
+    op.create_index(op.f("ix_nudge_target_id"), "nudge", ["target_id"], unique=False)
+    op.create_table(
+        "sync_commit",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("token", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_sync_commit_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("scope_id", "version", name=op.f("pk_sync_commit")),
+    )
+    op.create_index(op.f("ix_sync_commit_created_at"), "sync_commit", ["created_at"], unique=False)
+    op.create_table(
+        "sync_removal",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("table_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("row_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_sync_removal_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_removal")),
+    )
+    op.create_index(
+        op.f("ix_sync_removal_created_at"), "sync_removal", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sync_removal_scope_id_version"),
+        "sync_removal",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "user_account",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("display_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("locale", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("uses_24_hour_clock", sa.Boolean(), nullable=False),
+        sa.Column("is_onboarded", sa.Boolean(), nullable=False),
+        sa.Column(
+            "tone",
+            sa.Enum("gentle", "firm", name="tone", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("quiet_start", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("quiet_end", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("ride_emails_enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("solo", "household", "founders", name="plan", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("plan_renews_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("entitled_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("ai_assists_used", sa.Integer(), nullable=False),
+        sa.Column("ai_period_start", sa.Date(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_user_account_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_account")),
+        sa.UniqueConstraint("email", name=op.f("uq_user_account_email")),
+    )
+    op.create_index(
+        op.f("ix_user_account_scope_id_version"),
+        "user_account",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "user_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_user_session_user_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_session")),
+    )
+    op.create_index(
+        op.f("ix_user_session_expires_at"), "user_session", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_user_session_user_id"), "user_session", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_user_session_user_id"), table_name="user_session")
+    op.drop_index(op.f("ix_user_session_expires_at"), table_name="user_session")
+    op.drop_table("user_session")
+    op.drop_index(op.f("ix_user_account_scope_id_version"), table_name="user_account")
+    op.drop_table("user_account")
+    op.drop_index(op.f("ix_sync_removal_scope_id_version"), table_name="sync_removal")
+    op.drop_index(op.f("ix_sync_removal_created_at"), table_name="sync_removal")
+    op.drop_table("sync_removal")
+    op.drop_index(op.f("ix_sync_commit_created_at"), table_name="sync_commit")
+    op.drop_table("sync_commit")
+    op.drop_index(op.f("ix_nudge_target_id"), table_name="nudge")
+    op.drop_index(op.f("ix_nudge_scope_id_version"), table_name="nudge")
+    op.drop_index(
+        "ix_nudge_scheduled", table_name="nudge", postgresql_where=sa.text("status = 'scheduled'")
+    )
+    op.drop_index(op.f("ix_nudge_recipient_id"), table_name="nudge")
+    op.drop_index(op.f("ix_nudge_fire_at"), table_name="nudge")
+    op.drop_table("nudge")
+    op.drop_index(op.f("ix_mutation_result_created_at"), table_name="mutation_result")
+    op.drop_table("mutation_result")
+    op.drop_index(op.f("ix_circle_member_user_id"), table_name="circle_member")
+    op.drop_index(op.f("ix_circle_member_scope_id_version"), table_name="circle_member")
+    op.drop_index(op.f("ix_circle_member_person_id"), table_name="circle_member")
+    op.drop_table("circle_member")
+    op.drop_index(op.f("ix_circle_scope_id_version"), table_name="circle")
+    op.drop_index(op.f("ix_circle_owner_id"), table_name="circle")
+    op.drop_table("circle")
+    op.drop_table("sync_scope")
+    op.drop_index(op.f("ix_sign_in_challenge_email"), table_name="sign_in_challenge")
+    op.drop_table("sign_in_challenge")
+    op.drop_index(op.f("ix_rate_limit_counter_resets_at"), table_name="rate_limit_counter")
+    op.drop_table("rate_limit_counter")
+    op.drop_index(op.f("ix_queued_email_send_at"), table_name="queued_email")
+    op.drop_index(op.f("ix_queued_email_person_id"), table_name="queued_email")
+    op.drop_table("queued_email")

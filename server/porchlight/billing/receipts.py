@@ -1,0 +1,11 @@
+"""Verifies store receipts."""
+
+from typing import Protocol
+
+
+class ReceiptVerifier(Protocol):
+    pass
+
+
+class NoStoreReceiptVerifier:
+    pass

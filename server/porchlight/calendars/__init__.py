@@ -1,0 +1,1 @@
+"""Calendar sources and their events."""

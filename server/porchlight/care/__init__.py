@@ -1,0 +1,1 @@
+"""Medication refills and care shuttles."""

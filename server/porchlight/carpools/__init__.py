@@ -1,0 +1,1 @@
+"""Carpools, legs and drivers' answers."""

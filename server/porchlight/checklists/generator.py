@@ -1,0 +1,7 @@
+"""Drafts checklist items."""
+
+from typing import Protocol
+
+
+class ChecklistGenerator(Protocol):
+    pass

@@ -1,0 +1,1 @@
+"""Circles, their members and invites."""

@@ -1,0 +1,70 @@
+"""Who is in a circle. Other domains check and resolve person ids here."""
+
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlmodel import col, select
+
+from porchlight.circles.models import CircleMember
+from porchlight.core.errors import InvalidInputError
+from porchlight.sync.transaction import Transaction
+
+MEMBERSHIP_QUERY = select(CircleMember.scope_id).where(CircleMember.user_id == bindparam("user_id"))
+
+
+def list_members(transaction: Transaction, circle_id: UUID) -> Sequence[CircleMember]:
+    return transaction.session.exec(
+        select(CircleMember)
+        .where(CircleMember.scope_id == circle_id)
+        .order_by(col(CircleMember.created_at), col(CircleMember.id))
+    ).all()
+
+
+def list_memberships(transaction: Transaction, user_id: UUID) -> Sequence[CircleMember]:
+    statement = select(CircleMember).where(CircleMember.user_id == user_id)
+    return transaction.session.exec(statement).all()
+
+
+def find_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -> CircleMember | None:
+    return transaction.session.exec(
+        select(CircleMember).where(
+            CircleMember.scope_id == circle_id, CircleMember.person_id == person_id
+        )
+    ).first()
+
+
+def find_responsible_user_id(
+    transaction: Transaction, scope_id: UUID, person_id: UUID
+) -> UUID | None:
+    """Returns who is notified for `person_id` in a scope: their own account, or their guardian."""
+    if person_id == scope_id:
+        return person_id
+    member = find_member(transaction, scope_id, person_id)
+    return (member.user_id or member.guardian_id) if member else None
+
+
+def require_people(
+    transaction: Transaction, scope_id: UUID, person_ids: Iterable[UUID], *, field: str
+) -> None:
+    """Checks the people that the user named in `field` of a row in `scope_id`.
+
+    A circle's row can name that circle's members. A private row can name anyone who shares a
+    circle with the user.
+    """
+    unknown_ids = set(person_ids) - {transaction.user_id}
+    if not unknown_ids:
+        return
+    circle_ids = transaction.readable_scope_ids if scope_id == transaction.user_id else {scope_id}
+    unknown_ids -= set(
+        transaction.session.exec(
+            select(CircleMember.person_id).where(col(CircleMember.scope_id).in_(circle_ids))
+        )
+    )
+    if unknown_ids:
+        raise InvalidInputError(
+            "not_a_member",
+            detail=f"{field} names {sorted(map(str, unknown_ids))}, not in scope {scope_id}",
+            message="That person isn’t in this circle.",
+            field=field,
+        )

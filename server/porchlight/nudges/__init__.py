@@ -1,0 +1,1 @@
+"""Nudge rows, their schedule and quiet hours."""

@@ -1,0 +1,167 @@
+"""Stores the nudges that a domain plans for a target."""
+
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID, uuid5
+
+from sqlmodel import col, select
+
+from porchlight.accounts.models import User
+from porchlight.nudges.models import Nudge, NudgeActions, NudgeStatus, TargetType
+from porchlight.nudges.schedule import QuietHours, plan_attempts
+from porchlight.sync.transaction import Transaction
+
+NOTICE_ATTEMPT = 0
+
+
+@dataclass(frozen=True)
+class Target:
+    type: TargetType
+    id: UUID
+    scope_id: UUID
+
+
+@dataclass(frozen=True)
+class Wording:
+    title: str
+    body: str
+    actions: NudgeActions
+
+
+@dataclass(frozen=True)
+class PlannedNudge:
+    kind: str
+    series_start: datetime
+    recipient_id: UUID
+    attempt: int
+    fire_at: datetime
+    """Already outside the recipient's quiet hours."""
+    wording: Wording
+    expires_at: datetime | None = None
+
+
+def plan_series(
+    kind: str, series_start: datetime, recipient: User, get_wording: Callable[[int], Wording]
+) -> list[PlannedNudge]:
+    """Plans up to five attempts. `get_wording` takes the attempt number."""
+    fire_times = plan_attempts(series_start, QuietHours.from_user(recipient))
+    return [
+        PlannedNudge(kind, series_start, recipient.id, attempt, fire_at, get_wording(attempt))
+        for attempt, fire_at in fire_times.items()
+    ]
+
+
+def replace_nudges(transaction: Transaction, target: Target, plan: Iterable[PlannedNudge]) -> None:
+    """Makes the stored nudges of `target` match `plan`, which includes its past attempts.
+
+    A nudge that has fired keeps its time, a past one is never created, and notices are untouched.
+    """
+    stored = {
+        nudge.id: nudge
+        for nudge in _list_nudges(transaction, target)
+        if nudge.attempt != NOTICE_ATTEMPT
+    }
+    for planned in plan:
+        nudge_id = _derive_nudge_id(target, planned)
+        nudge = stored.get(nudge_id)
+        if nudge is not None and nudge.fire_at <= transaction.now:
+            stored.pop(nudge_id).scope_id = target.scope_id
+        elif planned.fire_at >= transaction.now:
+            _write_nudge(transaction, target, planned, stored.pop(nudge_id, None))
+    for nudge in stored.values():
+        transaction.session.delete(nudge)
+
+
+def send_notice(
+    transaction: Transaction,
+    target: Target,
+    kind: str,
+    recipient: User,
+    wording: Wording,
+    expires_at: datetime | None = None,
+) -> datetime | None:
+    """Notifies `recipient` once: now, or when their quiet hours end.
+
+    Returns the fire time, or None when quiet hours last until `expires_at` and nothing is stored.
+    """
+    fire_at = QuietHours.from_user(recipient).postpone_instant(transaction.now)
+    if expires_at is not None and fire_at >= expires_at:
+        return None
+    notice = PlannedNudge(
+        kind, transaction.now, recipient.id, NOTICE_ATTEMPT, fire_at, wording, expires_at
+    )
+    stored = transaction.session.get(Nudge, _derive_nudge_id(target, notice))
+    _write_nudge(transaction, target, notice, stored)
+    return fire_at
+
+
+def reschedule_notices(transaction: Transaction, user: User) -> None:
+    """Moves the notices that are waiting for `user` to the end of their current quiet hours."""
+    fire_at = QuietHours.from_user(user).postpone_instant(transaction.now)
+    waiting_notices = select(Nudge).where(
+        Nudge.recipient_id == user.id,
+        Nudge.attempt == NOTICE_ATTEMPT,
+        Nudge.fire_at > transaction.now,
+    )
+    for notice in transaction.session.exec(waiting_notices).all():
+        if notice.expires_at is not None and fire_at >= notice.expires_at:
+            transaction.session.delete(notice)
+        else:
+            notice.fire_at = fire_at
+
+
+def delete_target_nudges(
+    transaction: Transaction, target_type: TargetType, target_ids: Iterable[UUID]
+) -> None:
+    statement = select(Nudge).where(
+        Nudge.target_type == target_type, col(Nudge.target_id).in_(list(target_ids))
+    )
+    for nudge in transaction.session.exec(statement).all():
+        transaction.session.delete(nudge)
+
+
+def delete_recipient_nudges(transaction: Transaction, scope_id: UUID, user_id: UUID) -> None:
+    statement = select(Nudge).where(Nudge.scope_id == scope_id, Nudge.recipient_id == user_id)
+    for nudge in transaction.session.exec(statement).all():
+        transaction.session.delete(nudge)
+
+
+def _list_nudges(transaction: Transaction, target: Target) -> Sequence[Nudge]:
+    statement = select(Nudge).where(Nudge.target_type == target.type, Nudge.target_id == target.id)
+    return transaction.session.exec(statement).all()
+
+
+def _derive_nudge_id(target: Target, planned: PlannedNudge) -> UUID:
+    series_time = planned.series_start.timestamp()
+    parts = (target.type, planned.kind, series_time, planned.recipient_id, planned.attempt)
+    return uuid5(target.id, "/".join(map(str, parts)))
+
+
+def _write_nudge(
+    transaction: Transaction, target: Target, planned: PlannedNudge, stored: Nudge | None
+) -> None:
+    values: dict[str, Any] = {
+        "scope_id": target.scope_id,
+        "fire_at": planned.fire_at,
+        "expires_at": planned.expires_at,
+        "status": NudgeStatus.SCHEDULED,
+        "title": planned.wording.title,
+        "body": planned.wording.body,
+        "actions": planned.wording.actions,
+    }
+    if stored is not None:
+        stored.sqlmodel_update(values)
+        return
+    transaction.session.add(
+        Nudge(
+            id=_derive_nudge_id(target, planned),
+            recipient_id=planned.recipient_id,
+            target_type=target.type,
+            target_id=target.id,
+            kind=planned.kind,
+            attempt=planned.attempt,
+            **values,
+        )
+    )

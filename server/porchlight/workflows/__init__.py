@@ -1,0 +1,1 @@
+"""Operations that span domains, with their routes and mutation handlers."""
