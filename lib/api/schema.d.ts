@@ -172,10 +172,32 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/billing/receipts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Submit Receipt */
+        post: operations["submit_receipt"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /**
+         * BillingPeriod
+         * @enum {string}
+         */
+        BillingPeriod: "month" | "year";
         /** CircleMemberRow */
         CircleMemberRow: {
             /**
@@ -433,6 +455,11 @@ export interface components {
          * @enum {string}
          */
         Plan: "solo" | "household" | "founders";
+        /** ReceiptRequest */
+        ReceiptRequest: {
+            /** Receipt */
+            receipt: string;
+        };
         /** Removal */
         Removal: {
             /** Entity */
@@ -461,6 +488,36 @@ export interface components {
              */
             email: string;
         };
+        /** SubscriptionRow */
+        SubscriptionRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            source: components["schemas"]["SubscriptionSource"];
+            plan: components["schemas"]["Plan"];
+            billingPeriod: components["schemas"]["BillingPeriod"] | null;
+            /** Displayprice */
+            displayPrice: string | null;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+            /** Willrenew */
+            willRenew: boolean;
+        };
+        /**
+         * SubscriptionSource
+         * @enum {string}
+         */
+        SubscriptionSource: "store" | "grant";
         /** SyncReply */
         SyncReply: {
             /** Cursor */
@@ -495,6 +552,8 @@ export interface components {
             circle?: components["schemas"]["CircleRow"][];
             /** Circlemember */
             circleMember?: components["schemas"]["CircleMemberRow"][];
+            /** Subscription */
+            subscription?: components["schemas"]["SubscriptionRow"][];
             /** Nudge */
             nudge?: components["schemas"]["NudgeRow"][];
         };
@@ -821,6 +880,37 @@ export interface operations {
         requestBody: {
             content: {
                 "application/json": components["schemas"]["CreateCircleRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    submit_receipt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReceiptRequest"];
             };
         };
         responses: {

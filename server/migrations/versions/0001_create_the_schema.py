@@ -202,6 +202,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_nudge_target_id"), "nudge", ["target_id"], unique=False)
     op.create_table(
+        "subscription",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("store", "grant", name="subscriptionsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("store_subscription_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "plan",
+            sa.Enum("solo", "household", "founders", name="plan", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "billing_period",
+            sa.Enum("month", "year", name="billingperiod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("display_price", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("issued_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_subscription_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscription")),
+        sa.UniqueConstraint(
+            "store_subscription_id", name=op.f("uq_subscription_store_subscription_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_subscription_scope_id_version"),
+        "subscription",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "sync_commit",
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -320,6 +364,8 @@ def downgrade() -> None:
     op.drop_table("sync_removal")
     op.drop_index(op.f("ix_sync_commit_created_at"), table_name="sync_commit")
     op.drop_table("sync_commit")
+    op.drop_index(op.f("ix_subscription_scope_id_version"), table_name="subscription")
+    op.drop_table("subscription")
     op.drop_index(op.f("ix_nudge_target_id"), table_name="nudge")
     op.drop_index(op.f("ix_nudge_scope_id_version"), table_name="nudge")
     op.drop_index(
