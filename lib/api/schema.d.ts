@@ -274,6 +274,66 @@ export interface components {
             /** Ishousehold */
             isHousehold: boolean;
         };
+        /** CreateTaskMutation */
+        CreateTaskMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "task";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["TaskFields"];
+        };
+        /** DeleteTaskMutation */
+        DeleteTaskMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "task";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** EmptyValues */
+        EmptyValues: Record<string, never>;
         /** ErrorBody */
         ErrorBody: {
             /** Code */
@@ -354,34 +414,7 @@ export interface components {
         /** MutationsRequest */
         MutationsRequest: {
             /** Mutations */
-            mutations: {
-                /**
-                 * Id
-                 * Format: uuid
-                 */
-                id: string;
-                /**
-                 * Entity
-                 * @constant
-                 */
-                entity: "user";
-                /**
-                 * Action
-                 * @constant
-                 */
-                action: "update";
-                /**
-                 * Rowid
-                 * Format: uuid
-                 */
-                rowId: string;
-                /**
-                 * Editedat
-                 * Format: date-time
-                 */
-                editedAt: string;
-                values: components["schemas"]["PartialProfileFields"];
-            }[];
+            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"])[];
         };
         /**
          * NudgeActions
@@ -450,6 +483,37 @@ export interface components {
             /** Rideemailsenabled */
             rideEmailsEnabled?: boolean;
         };
+        /** PartialTaskFields */
+        PartialTaskFields: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId?: string;
+            /** Title */
+            title?: string;
+            /** Assigneeid */
+            assigneeId?: string | null;
+            /** Dueat */
+            dueAt?: string | null;
+            /** Snoozeduntil */
+            snoozedUntil?: string | null;
+            /** Doneat */
+            doneAt?: string | null;
+            /** Intervaldays */
+            intervalDays?: number | null;
+            /** Repeatsmonthly */
+            repeatsMonthly?: boolean;
+            repeatBasis?: components["schemas"]["RepeatBasis"];
+            /** Repeatanchorat */
+            repeatAnchorAt?: string | null;
+            /** Lastdoneat */
+            lastDoneAt?: string | null;
+            /** Skippedat */
+            skippedAt?: string | null;
+            /** Fitness */
+            fitness?: boolean;
+        };
         /**
          * Plan
          * @enum {string}
@@ -470,6 +534,12 @@ export interface components {
              */
             id: string;
         };
+        /**
+         * RepeatBasis
+         * @description What the next due date of a recurring task counts from.
+         * @enum {string}
+         */
+        RepeatBasis: "completion" | "schedule";
         /** SessionReply */
         SessionReply: {
             /** Token */
@@ -556,17 +626,161 @@ export interface components {
             subscription?: components["schemas"]["SubscriptionRow"][];
             /** Nudge */
             nudge?: components["schemas"]["NudgeRow"][];
+            /** Task */
+            task?: components["schemas"]["TaskRow"][];
         };
         /**
          * TargetType
          * @enum {string}
          */
         TargetType: "task" | "item" | "leg" | "refill";
+        /** TaskFields */
+        TaskFields: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /** Title */
+            title: string;
+            /** Assigneeid */
+            assigneeId?: string | null;
+            /** Dueat */
+            dueAt?: string | null;
+            /** Snoozeduntil */
+            snoozedUntil?: string | null;
+            /** Doneat */
+            doneAt?: string | null;
+            /** Intervaldays */
+            intervalDays?: number | null;
+            /**
+             * Repeatsmonthly
+             * @default false
+             */
+            repeatsMonthly?: boolean;
+            /** @default completion */
+            repeatBasis?: components["schemas"]["RepeatBasis"];
+            /** Repeatanchorat */
+            repeatAnchorAt?: string | null;
+            /** Lastdoneat */
+            lastDoneAt?: string | null;
+            /** Skippedat */
+            skippedAt?: string | null;
+            /**
+             * Fitness
+             * @default false
+             */
+            fitness?: boolean;
+        };
+        /** TaskRow */
+        TaskRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Title */
+            title: string;
+            /** Assigneeid */
+            assigneeId: string | null;
+            /** Dueat */
+            dueAt: string | null;
+            /** Snoozeduntil */
+            snoozedUntil: string | null;
+            /** Doneat */
+            doneAt: string | null;
+            /** Intervaldays */
+            intervalDays: number | null;
+            /** Repeatsmonthly */
+            repeatsMonthly: boolean;
+            repeatBasis: components["schemas"]["RepeatBasis"];
+            /** Repeatanchorat */
+            repeatAnchorAt: string | null;
+            /** Lastdoneat */
+            lastDoneAt: string | null;
+            /** Skippedat */
+            skippedAt: string | null;
+            /** Fitness */
+            fitness: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
         /**
          * Tone
          * @enum {string}
          */
         Tone: "gentle" | "firm";
+        /** UpdateTaskMutation */
+        UpdateTaskMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "task";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialTaskFields"];
+        };
+        /** UpdateUserMutation */
+        UpdateUserMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "user";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialProfileFields"];
+        };
         /** UserRow */
         UserRow: {
             /** Displayname */

@@ -287,6 +287,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "task",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("snoozed_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("done_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("interval_days", sa.Integer(), nullable=True),
+        sa.Column("repeats_monthly", sa.Boolean(), nullable=False),
+        sa.Column(
+            "repeat_basis",
+            sa.Enum("completion", "schedule", name="repeatbasis", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("repeat_anchor_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("last_done_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("skipped_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("fitness", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_task_scope_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task")),
+    )
+    op.create_index(op.f("ix_task_scope_id_version"), "task", ["scope_id", "version"], unique=False)
+    op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -359,6 +390,8 @@ def downgrade() -> None:
     op.drop_table("user_session")
     op.drop_index(op.f("ix_user_account_scope_id_version"), table_name="user_account")
     op.drop_table("user_account")
+    op.drop_index(op.f("ix_task_scope_id_version"), table_name="task")
+    op.drop_table("task")
     op.drop_index(op.f("ix_sync_removal_scope_id_version"), table_name="sync_removal")
     op.drop_index(op.f("ix_sync_removal_created_at"), table_name="sync_removal")
     op.drop_table("sync_removal")

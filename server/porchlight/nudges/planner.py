@@ -1,7 +1,7 @@
 """Stores the nudges that a domain plans for a target."""
 
 from collections.abc import Callable, Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid5
@@ -9,6 +9,7 @@ from uuid import UUID, uuid5
 from sqlmodel import col, select
 
 from porchlight.accounts.models import User
+from porchlight.accounts.users import get_user
 from porchlight.nudges.models import Nudge, NudgeActions, NudgeStatus, TargetType
 from porchlight.nudges.schedule import QuietHours, plan_attempts
 from porchlight.sync.transaction import Transaction
@@ -57,6 +58,7 @@ def replace_nudges(transaction: Transaction, target: Target, plan: Iterable[Plan
     """Makes the stored nudges of `target` match `plan`, which includes its past attempts.
 
     A nudge that has fired keeps its time, a past one is never created, and notices are untouched.
+    A waiting nudge whose new time has passed, because quiet hours now end sooner, fires at once.
     """
     stored = {
         nudge.id: nudge
@@ -70,6 +72,8 @@ def replace_nudges(transaction: Transaction, target: Target, plan: Iterable[Plan
             stored.pop(nudge_id).scope_id = target.scope_id
         elif planned.fire_at >= transaction.now:
             _write_nudge(transaction, target, planned, stored.pop(nudge_id, None))
+        elif nudge is not None and (released := _release_nudge(transaction, planned)):
+            _write_nudge(transaction, target, released, stored.pop(nudge_id))
     for nudge in stored.values():
         transaction.session.delete(nudge)
 
@@ -126,6 +130,15 @@ def delete_recipient_nudges(transaction: Transaction, scope_id: UUID, user_id: U
     statement = select(Nudge).where(Nudge.scope_id == scope_id, Nudge.recipient_id == user_id)
     for nudge in transaction.session.exec(statement).all():
         transaction.session.delete(nudge)
+
+
+def _release_nudge(transaction: Transaction, planned: PlannedNudge) -> PlannedNudge | None:
+    """Moves `planned` to now. Returns None if it has expired or now is in quiet hours."""
+    quiet_hours = QuietHours.from_user(get_user(transaction, planned.recipient_id))
+    has_expired = planned.expires_at is not None and planned.expires_at <= transaction.now
+    if has_expired or quiet_hours.includes_instant(transaction.now):
+        return None
+    return replace(planned, fire_at=transaction.now)
 
 
 def _list_nudges(transaction: Transaction, target: Target) -> Sequence[Nudge]:

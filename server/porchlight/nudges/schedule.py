@@ -8,6 +8,8 @@ from zoneinfo import ZoneInfo
 from porchlight.accounts.models import User
 
 ATTEMPT_OFFSETS = tuple(timedelta(hours=hours) for hours in (0, 4, 24, 48, 72))
+MAX_SERIES_DURATION = ATTEMPT_OFFSETS[-1] + timedelta(days=2)
+"""An upper bound: quiet hours postpone the last attempt by a day at most, or two across DST."""
 
 
 @dataclass(frozen=True)

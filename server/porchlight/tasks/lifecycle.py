@@ -1,13 +1,45 @@
-"""What this domain does when a workflow changes a member or a user."""
+"""What happens to tasks when a workflow changes a member or a user."""
 
 from uuid import UUID
 
+from sqlmodel import and_, col, func, or_, select
+
+from porchlight.circles.models import Circle, CircleMember
+from porchlight.nudges.schedule import MAX_SERIES_DURATION
 from porchlight.sync.transaction import Transaction
+from porchlight.tasks.models import Task
+from porchlight.tasks.nudges import replan_task_nudges
 
 
 def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -> None:
-    """Runs before the member row of `person_id` is deleted from the circle."""
+    """Clears the assignments of `person_id`, and passes their tasks to the circle's owner."""
+    circle = transaction.session.get_one(Circle, circle_id)
+    statement = select(Task).where(
+        Task.scope_id == circle_id, or_(Task.assignee_id == person_id, Task.owner_id == person_id)
+    )
+    for task in transaction.session.exec(statement).all():
+        if task.assignee_id == person_id:
+            task.assignee_id = None
+        if task.owner_id == person_id:
+            task.owner_id = circle.owner_id
+        replan_task_nudges(transaction, task)
 
 
 def replan_user_nudges(transaction: Transaction, user_id: UUID) -> None:
-    """Replans every target that can nudge `user_id`, for themselves or as a guardian."""
+    """Replans the open tasks that can still nudge `user_id`, for themselves or as a guardian."""
+    circle_ids = select(CircleMember.scope_id).where(CircleMember.user_id == user_id)
+    ward_ids = select(CircleMember.person_id).where(CircleMember.guardian_id == user_id)
+    recipient_id = func.coalesce(Task.assignee_id, Task.owner_id)
+    statement = select(Task).where(
+        or_(
+            Task.scope_id == user_id,
+            and_(
+                col(Task.scope_id).in_(circle_ids),
+                or_(recipient_id == user_id, recipient_id.in_(ward_ids)),
+            ),
+        ),
+        col(Task.done_at).is_(None),
+        func.greatest(Task.due_at, Task.snoozed_until) > transaction.now - MAX_SERIES_DURATION,
+    )
+    for task in transaction.session.exec(statement).all():
+        replan_task_nudges(transaction, task)
