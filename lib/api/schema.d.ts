@@ -274,6 +274,35 @@ export interface components {
             /** Ishousehold */
             isHousehold: boolean;
         };
+        /** CreateMedicationRefillMutation */
+        CreateMedicationRefillMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "medicationRefill";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["RefillFields"];
+        };
         /** CreateTaskMutation */
         CreateTaskMutation: {
             /**
@@ -302,6 +331,35 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["TaskFields"];
+        };
+        /** DeleteMedicationRefillMutation */
+        DeleteMedicationRefillMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "medicationRefill";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
         };
         /** DeleteTaskMutation */
         DeleteTaskMutation: {
@@ -352,6 +410,48 @@ export interface components {
              * @constant
              */
             status: "ok";
+        };
+        /** MedicationRefillRow */
+        MedicationRefillRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId: string;
+            /** Assigneeid */
+            assigneeId: string | null;
+            /** Name */
+            name: string;
+            /** Pharmacynote */
+            pharmacyNote: string;
+            /** Supplydays */
+            supplyDays: number;
+            /** Leaddays */
+            leadDays: number;
+            /**
+             * Lastfilledat
+             * Format: date
+             */
+            lastFilledAt: string;
+            /** Orderedat */
+            orderedAt: string | null;
+            /** Snoozeduntil */
+            snoozedUntil: string | null;
         };
         /**
          * MemberColor
@@ -414,7 +514,7 @@ export interface components {
         /** MutationsRequest */
         MutationsRequest: {
             /** Mutations */
-            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"])[];
+            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
         };
         /**
          * NudgeActions
@@ -483,6 +583,38 @@ export interface components {
             /** Rideemailsenabled */
             rideEmailsEnabled?: boolean;
         };
+        /** PartialRefillFields */
+        PartialRefillFields: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId?: string;
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId?: string;
+            /** Assigneeid */
+            assigneeId?: string | null;
+            /** Name */
+            name?: string;
+            /** Pharmacynote */
+            pharmacyNote?: string;
+            /** Supplydays */
+            supplyDays?: number;
+            /** Leaddays */
+            leadDays?: number;
+            /**
+             * Lastfilledat
+             * Format: date
+             */
+            lastFilledAt?: string;
+            /** Orderedat */
+            orderedAt?: string | null;
+            /** Snoozeduntil */
+            snoozedUntil?: string | null;
+        };
         /** PartialTaskFields */
         PartialTaskFields: {
             /**
@@ -523,6 +655,41 @@ export interface components {
         ReceiptRequest: {
             /** Receipt */
             receipt: string;
+        };
+        /** RefillFields */
+        RefillFields: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId: string;
+            /** Assigneeid */
+            assigneeId?: string | null;
+            /** Name */
+            name: string;
+            /**
+             * Pharmacynote
+             * @default
+             */
+            pharmacyNote?: string;
+            /** Supplydays */
+            supplyDays: number;
+            /** Leaddays */
+            leadDays: number;
+            /**
+             * Lastfilledat
+             * Format: date
+             */
+            lastFilledAt: string;
+            /** Orderedat */
+            orderedAt?: string | null;
+            /** Snoozeduntil */
+            snoozedUntil?: string | null;
         };
         /** Removal */
         Removal: {
@@ -628,6 +795,8 @@ export interface components {
             nudge?: components["schemas"]["NudgeRow"][];
             /** Task */
             task?: components["schemas"]["TaskRow"][];
+            /** Medicationrefill */
+            medicationRefill?: components["schemas"]["MedicationRefillRow"][];
         };
         /**
          * TargetType
@@ -723,6 +892,35 @@ export interface components {
          * @enum {string}
          */
         Tone: "gentle" | "firm";
+        /** UpdateMedicationRefillMutation */
+        UpdateMedicationRefillMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "medicationRefill";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialRefillFields"];
+        };
         /** UpdateTaskMutation */
         UpdateTaskMutation: {
             /**

@@ -55,6 +55,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_scope")),
     )
     op.create_table(
+        "care_shuttle",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("leg_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("candidate_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("appointment_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("pickup_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("pickup_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_care_shuttle_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_care_shuttle")),
+    )
+    op.create_index(
+        op.f("ix_care_shuttle_scope_id_version"),
+        "care_shuttle",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "circle",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -132,6 +161,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_circle_member_user_id"), "circle_member", ["user_id"], unique=False)
+    op.create_table(
+        "medication_refill",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("pharmacy_note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("supply_days", sa.Integer(), nullable=False),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("last_filled_at", sa.Date(), nullable=False),
+        sa.Column("ordered_at", sa.Date(), nullable=True),
+        sa.Column("snoozed_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_medication_refill_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medication_refill")),
+    )
+    op.create_index(
+        op.f("ix_medication_refill_scope_id_version"),
+        "medication_refill",
+        ["scope_id", "version"],
+        unique=False,
+    )
     op.create_table(
         "mutation_result",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -409,6 +469,8 @@ def downgrade() -> None:
     op.drop_table("nudge")
     op.drop_index(op.f("ix_mutation_result_created_at"), table_name="mutation_result")
     op.drop_table("mutation_result")
+    op.drop_index(op.f("ix_medication_refill_scope_id_version"), table_name="medication_refill")
+    op.drop_table("medication_refill")
     op.drop_index(op.f("ix_circle_member_user_id"), table_name="circle_member")
     op.drop_index(op.f("ix_circle_member_scope_id_version"), table_name="circle_member")
     op.drop_index(op.f("ix_circle_member_person_id"), table_name="circle_member")
@@ -416,6 +478,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_circle_scope_id_version"), table_name="circle")
     op.drop_index(op.f("ix_circle_owner_id"), table_name="circle")
     op.drop_table("circle")
+    op.drop_index(op.f("ix_care_shuttle_scope_id_version"), table_name="care_shuttle")
+    op.drop_table("care_shuttle")
     op.drop_table("sync_scope")
     op.drop_index(op.f("ix_sign_in_challenge_email"), table_name="sign_in_challenge")
     op.drop_table("sign_in_challenge")

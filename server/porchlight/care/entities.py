@@ -1,7 +1,19 @@
-"""The synced tables of this domain."""
+"""The synced tables of refills and shuttles."""
 
 from typing import Any
 
-from porchlight.sync.entity import Entity
+from porchlight.care import refills
+from porchlight.care.models import MedicationRefill
+from porchlight.care.schemas import MedicationRefillRow, RefillFields
+from porchlight.sync.entity import CreateHandler, Entity, UpdateHandler
 
-ENTITIES: list[Entity[Any]] = []
+ENTITIES: list[Entity[Any]] = [
+    Entity(
+        "medicationRefill",
+        MedicationRefill,
+        MedicationRefillRow,
+        create=CreateHandler(RefillFields, refills.create_refill),
+        update=UpdateHandler(RefillFields, refills.update_refill),
+        delete=refills.delete_refill,
+    ),
+]
