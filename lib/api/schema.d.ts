@@ -189,6 +189,66 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/calendar-sources/{source_id}/confirmations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Confirm Import
+         * @description Records a successful fetch whose occurrences equal the last upload.
+         */
+        post: operations["confirm_import"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar-sources/{source_id}/failures": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Record Import Failure
+         * @description Marks the source with the cause of a failed fetch. Its events stay.
+         */
+        post: operations["record_import_failure"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar-sources/{source_id}/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Upload Events
+         * @description Replaces the source's events inside `window`. Refuses a stale `importVersion`.
+         */
+        put: operations["upload_events"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -198,6 +258,70 @@ export interface components {
          * @enum {string}
          */
         BillingPeriod: "month" | "year";
+        /** CalendarConnectionRow */
+        CalendarConnectionRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /** Url */
+            url: string | null;
+            /** Installationid */
+            installationId: string | null;
+            /** Devicecalendarid */
+            deviceCalendarId: string | null;
+            /** Devicecalendartitle */
+            deviceCalendarTitle: string | null;
+            /** Deviceaccountname */
+            deviceAccountName: string | null;
+            /** Feeddigest */
+            feedDigest: string | null;
+            /** Occurrencedigest */
+            occurrenceDigest: string | null;
+        };
+        /** CalendarSourceRow */
+        CalendarSourceRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            type: components["schemas"]["SourceType"];
+            /** Label */
+            label: string;
+            /** Color */
+            color: string;
+            icon: components["schemas"]["SourceIcon"];
+            /** Personids */
+            personIds: string[];
+            status: components["schemas"]["SourceStatus"];
+            errorCause: components["schemas"]["SourceErrorCause"] | null;
+            /** Lastsyncat */
+            lastSyncAt: string | null;
+            /** Importversion */
+            importVersion: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
         /** CircleMemberRow */
         CircleMemberRow: {
             /**
@@ -257,6 +381,51 @@ export interface components {
              */
             createdAt: string;
         };
+        /**
+         * ConnectionFields
+         * @description An ICS source has only `url`; a device source has every other field.
+         */
+        ConnectionFields: {
+            /** Url */
+            url?: string | null;
+            /** Installationid */
+            installationId?: string | null;
+            /** Devicecalendarid */
+            deviceCalendarId?: string | null;
+            /** Devicecalendartitle */
+            deviceCalendarTitle?: string | null;
+            /** Deviceaccountname */
+            deviceAccountName?: string | null;
+        };
+        /** CreateCalendarSourceMutation */
+        CreateCalendarSourceMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "calendarSource";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["NewSourceFields"];
+        };
         /** CreateCircleRequest */
         CreateCircleRequest: {
             /**
@@ -273,6 +442,64 @@ export interface components {
             name: string;
             /** Ishousehold */
             isHousehold: boolean;
+        };
+        /** CreateEventMutation */
+        CreateEventMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "event";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["NewEventFields"];
+        };
+        /** CreateHiddenSourceMutation */
+        CreateHiddenSourceMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "hiddenSource";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["HiddenSourceFields"];
         };
         /** CreateMedicationRefillMutation */
         CreateMedicationRefillMutation: {
@@ -303,6 +530,35 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["RefillFields"];
         };
+        /** CreateOverlapDismissalMutation */
+        CreateOverlapDismissalMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "overlapDismissal";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["OverlapDismissalFields"];
+        };
         /** CreateTaskMutation */
         CreateTaskMutation: {
             /**
@@ -332,6 +588,93 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["TaskFields"];
         };
+        /** DeleteCalendarSourceMutation */
+        DeleteCalendarSourceMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "calendarSource";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** DeleteEventMutation */
+        DeleteEventMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "event";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** DeleteHiddenSourceMutation */
+        DeleteHiddenSourceMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "hiddenSource";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
         /** DeleteMedicationRefillMutation */
         DeleteMedicationRefillMutation: {
             /**
@@ -344,6 +687,35 @@ export interface components {
              * @constant
              */
             entity: "medicationRefill";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** DeleteOverlapDismissalMutation */
+        DeleteOverlapDismissalMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "overlapDismissal";
             /**
              * Action
              * @constant
@@ -403,6 +775,44 @@ export interface components {
             /** Field */
             field?: string | null;
         };
+        /** EventRow */
+        EventRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Sourceid
+             * Format: uuid
+             */
+            sourceId: string;
+            /** Serieskey */
+            seriesKey: string;
+            /** Originalstart */
+            originalStart: string | null;
+            /** Title */
+            title: string;
+            /** Location */
+            location: string | null;
+            /** Allday */
+            allDay: boolean;
+            /** Startat */
+            startAt: string | null;
+            /** Endat */
+            endAt: string | null;
+            /** Startdate */
+            startDate: string | null;
+            /** Enddate */
+            endDate: string | null;
+            /** Personids */
+            personIds: string[] | null;
+        };
         /** HealthReply */
         HealthReply: {
             /**
@@ -410,6 +820,98 @@ export interface components {
              * @constant
              */
             status: "ok";
+        };
+        /** HiddenSourceFields */
+        HiddenSourceFields: {
+            /**
+             * Sourceid
+             * Format: uuid
+             */
+            sourceId: string;
+        };
+        /** HiddenSourceRow */
+        HiddenSourceRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Sourceid
+             * Format: uuid
+             */
+            sourceId: string;
+        };
+        /** ImportConfirmation */
+        ImportConfirmation: {
+            /** Importversion */
+            importVersion: number;
+            /**
+             * Installationid
+             * Format: uuid
+             */
+            installationId: string;
+            /** Feeddigest */
+            feedDigest?: string | null;
+        };
+        /** ImportFailure */
+        ImportFailure: {
+            /** Importversion */
+            importVersion: number;
+            /**
+             * Installationid
+             * Format: uuid
+             */
+            installationId: string;
+            cause: components["schemas"]["SourceErrorCause"];
+        };
+        /** ImportUpload */
+        ImportUpload: {
+            /** Importversion */
+            importVersion: number;
+            /**
+             * Installationid
+             * Format: uuid
+             */
+            installationId: string;
+            /** Feeddigest */
+            feedDigest?: string | null;
+            /** Occurrencedigest */
+            occurrenceDigest?: string | null;
+            window: components["schemas"]["ImportWindow"];
+            /** Occurrences */
+            occurrences: components["schemas"]["UploadedOccurrence"][];
+        };
+        /**
+         * ImportWindow
+         * @description One range, as instants for timed events and as the phone's dates for all-day events.
+         */
+        ImportWindow: {
+            /**
+             * Startat
+             * Format: date-time
+             */
+            startAt: string;
+            /**
+             * Endat
+             * Format: date-time
+             */
+            endAt: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
         };
         /** MedicationRefillRow */
         MedicationRefillRow: {
@@ -514,7 +1016,52 @@ export interface components {
         /** MutationsRequest */
         MutationsRequest: {
             /** Mutations */
-            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
+            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
+        };
+        /** NewEventFields */
+        NewEventFields: {
+            /** Allday */
+            allDay: boolean;
+            /** Startat */
+            startAt?: string | null;
+            /** Endat */
+            endAt?: string | null;
+            /** Startdate */
+            startDate?: string | null;
+            /** Enddate */
+            endDate?: string | null;
+            /**
+             * Sourceid
+             * Format: uuid
+             */
+            sourceId: string;
+            /** Title */
+            title: string;
+            /** Location */
+            location?: string | null;
+            /** Personids */
+            personIds?: string[] | null;
+            /** Serieskey */
+            seriesKey: string;
+            /** Originalstart */
+            originalStart?: string | null;
+        };
+        /** NewSourceFields */
+        NewSourceFields: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /** Label */
+            label: string;
+            /** Color */
+            color: string;
+            icon: components["schemas"]["SourceIcon"];
+            /** Personids */
+            personIds: string[];
+            type: components["schemas"]["SourceType"];
+            connection?: components["schemas"]["ConnectionFields"] | null;
         };
         /**
          * NudgeActions
@@ -563,6 +1110,93 @@ export interface components {
          * @enum {string}
          */
         NudgeStatus: "scheduled" | "sent";
+        /** OverlapDismissalFields */
+        OverlapDismissalFields: {
+            /** Key */
+            key: string;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+        };
+        /** OverlapDismissalRow */
+        OverlapDismissalRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /** Key */
+            key: string;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+        };
+        /** PartialConnectionFields */
+        PartialConnectionFields: {
+            /** Url */
+            url?: string | null;
+            /** Installationid */
+            installationId?: string | null;
+            /** Devicecalendarid */
+            deviceCalendarId?: string | null;
+            /** Devicecalendartitle */
+            deviceCalendarTitle?: string | null;
+            /** Deviceaccountname */
+            deviceAccountName?: string | null;
+        };
+        /** PartialEditableSourceFields */
+        PartialEditableSourceFields: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId?: string;
+            /** Label */
+            label?: string;
+            /** Color */
+            color?: string;
+            icon?: components["schemas"]["SourceIcon"];
+            /** Personids */
+            personIds?: string[];
+            /**
+             * Status
+             * @enum {string}
+             */
+            status?: "ok" | "paused";
+        };
+        /** PartialEventFields */
+        PartialEventFields: {
+            /** Allday */
+            allDay?: boolean;
+            /** Startat */
+            startAt?: string | null;
+            /** Endat */
+            endAt?: string | null;
+            /** Startdate */
+            startDate?: string | null;
+            /** Enddate */
+            endDate?: string | null;
+            /**
+             * Sourceid
+             * Format: uuid
+             */
+            sourceId?: string;
+            /** Title */
+            title?: string;
+            /** Location */
+            location?: string | null;
+            /** Personids */
+            personIds?: string[] | null;
+        };
         /** PartialProfileFields */
         PartialProfileFields: {
             /** Displayname */
@@ -725,6 +1359,26 @@ export interface components {
              */
             email: string;
         };
+        /**
+         * SourceErrorCause
+         * @enum {string}
+         */
+        SourceErrorCause: "invalid_link" | "timeout" | "unreachable" | "access_denied" | "not_found" | "client_error" | "server_error" | "too_large" | "empty_body" | "html_page" | "not_a_calendar" | "truncated" | "too_many_occurrences" | "user_occurrence_limit" | "permission_revoked" | "calendar_missing" | "unknown";
+        /**
+         * SourceIcon
+         * @enum {string}
+         */
+        SourceIcon: "calendar" | "school" | "sports" | "home" | "work" | "phone";
+        /**
+         * SourceStatus
+         * @enum {string}
+         */
+        SourceStatus: "ok" | "error" | "paused";
+        /**
+         * SourceType
+         * @enum {string}
+         */
+        SourceType: "device" | "ics" | "manual";
         /** SubscriptionRow */
         SubscriptionRow: {
             /**
@@ -793,6 +1447,16 @@ export interface components {
             subscription?: components["schemas"]["SubscriptionRow"][];
             /** Nudge */
             nudge?: components["schemas"]["NudgeRow"][];
+            /** Calendarsource */
+            calendarSource?: components["schemas"]["CalendarSourceRow"][];
+            /** Calendarconnection */
+            calendarConnection?: components["schemas"]["CalendarConnectionRow"][];
+            /** Hiddensource */
+            hiddenSource?: components["schemas"]["HiddenSourceRow"][];
+            /** Overlapdismissal */
+            overlapDismissal?: components["schemas"]["OverlapDismissalRow"][];
+            /** Event */
+            event?: components["schemas"]["EventRow"][];
             /** Task */
             task?: components["schemas"]["TaskRow"][];
             /** Medicationrefill */
@@ -892,6 +1556,93 @@ export interface components {
          * @enum {string}
          */
         Tone: "gentle" | "firm";
+        /** UpdateCalendarConnectionMutation */
+        UpdateCalendarConnectionMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "calendarConnection";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialConnectionFields"];
+        };
+        /** UpdateCalendarSourceMutation */
+        UpdateCalendarSourceMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "calendarSource";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialEditableSourceFields"];
+        };
+        /** UpdateEventMutation */
+        UpdateEventMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "event";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialEventFields"];
+        };
         /** UpdateMedicationRefillMutation */
         UpdateMedicationRefillMutation: {
             /**
@@ -978,6 +1729,30 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["PartialProfileFields"];
+        };
+        /**
+         * UploadedOccurrence
+         * @description Long text is truncated, because the user cannot correct someone else's feed.
+         */
+        UploadedOccurrence: {
+            /** Allday */
+            allDay: boolean;
+            /** Startat */
+            startAt?: string | null;
+            /** Endat */
+            endAt?: string | null;
+            /** Startdate */
+            startDate?: string | null;
+            /** Enddate */
+            endDate?: string | null;
+            /** Serieskey */
+            seriesKey: string;
+            /** Originalstart */
+            originalStart?: string | null;
+            /** Title */
+            title: string;
+            /** Location */
+            location?: string | null;
         };
         /** UserRow */
         UserRow: {
@@ -1323,6 +2098,105 @@ export interface operations {
         requestBody: {
             content: {
                 "application/json": components["schemas"]["ReceiptRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    confirm_import: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                source_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ImportConfirmation"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    record_import_failure: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                source_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ImportFailure"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    upload_events: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                source_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ImportUpload"];
             };
         };
         responses: {

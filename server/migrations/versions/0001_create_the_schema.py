@@ -55,6 +55,116 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_scope")),
     )
     op.create_table(
+        "calendar_connection",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("installation_id", sa.Uuid(), nullable=True),
+        sa.Column("device_calendar_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("device_calendar_title", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("device_account_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("feed_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("occurrence_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_calendar_connection_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_connection")),
+    )
+    op.create_index(
+        op.f("ix_calendar_connection_scope_id_version"),
+        "calendar_connection",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "calendar_source",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("device", "ics", "manual", name="sourcetype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("color", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "calendar",
+                "school",
+                "sports",
+                "home",
+                "work",
+                "phone",
+                name="sourceicon",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("person_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("ok", "error", "paused", name="sourcestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "error_cause",
+            sa.Enum(
+                "invalid_link",
+                "timeout",
+                "unreachable",
+                "access_denied",
+                "not_found",
+                "client_error",
+                "server_error",
+                "too_large",
+                "empty_body",
+                "html_page",
+                "not_a_calendar",
+                "truncated",
+                "too_many_occurrences",
+                "user_occurrence_limit",
+                "permission_revoked",
+                "calendar_missing",
+                "unknown",
+                name="sourceerrorcause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("last_sync_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("import_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_calendar_source_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_source")),
+    )
+    op.create_index(
+        op.f("ix_calendar_source_owner_id"), "calendar_source", ["owner_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_calendar_source_scope_id_version"),
+        "calendar_source",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "care_shuttle",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -162,6 +272,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_circle_member_user_id"), "circle_member", ["user_id"], unique=False)
     op.create_table(
+        "hidden_source",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_hidden_source_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hidden_source")),
+    )
+    op.create_index(
+        op.f("ix_hidden_source_scope_id_version"),
+        "hidden_source",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "medication_refill",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -261,6 +393,32 @@ def upgrade() -> None:
         op.f("ix_nudge_scope_id_version"), "nudge", ["scope_id", "version"], unique=False
     )
     op.create_index(op.f("ix_nudge_target_id"), "nudge", ["target_id"], unique=False)
+    op.create_table(
+        "overlap_dismissal",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_overlap_dismissal_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_overlap_dismissal")),
+    )
+    op.create_index(
+        op.f("ix_overlap_dismissal_expires_at"), "overlap_dismissal", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_overlap_dismissal_scope_id_version"),
+        "overlap_dismissal",
+        ["scope_id", "version"],
+        unique=False,
+    )
     op.create_table(
         "subscription",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -424,6 +582,69 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "absent_event",
+        sa.Column("series_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("original_start", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("location", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("all_day", sa.Boolean(), nullable=False),
+        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("end_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("person_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["source_id"],
+            ["calendar_source.id"],
+            name=op.f("fk_absent_event_source_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_absent_event")),
+    )
+    op.create_index(op.f("ix_absent_event_end_at"), "absent_event", ["end_at"], unique=False)
+    op.create_index(op.f("ix_absent_event_end_date"), "absent_event", ["end_date"], unique=False)
+    op.create_index(op.f("ix_absent_event_source_id"), "absent_event", ["source_id"], unique=False)
+    op.create_table(
+        "event",
+        sa.Column("series_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("original_start", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("location", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("all_day", sa.Boolean(), nullable=False),
+        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("end_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("person_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_event_scope_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_id"],
+            ["calendar_source.id"],
+            name=op.f("fk_event_source_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event")),
+    )
+    op.create_index(op.f("ix_event_end_at"), "event", ["end_at"], unique=False)
+    op.create_index(op.f("ix_event_end_date"), "event", ["end_date"], unique=False)
+    op.create_index(
+        op.f("ix_event_scope_id_version"), "event", ["scope_id", "version"], unique=False
+    )
+    op.create_index(op.f("ix_event_source_id"), "event", ["source_id"], unique=False)
+    op.create_table(
         "user_session",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -448,6 +669,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_session_user_id"), table_name="user_session")
     op.drop_index(op.f("ix_user_session_expires_at"), table_name="user_session")
     op.drop_table("user_session")
+    op.drop_index(op.f("ix_event_source_id"), table_name="event")
+    op.drop_index(op.f("ix_event_scope_id_version"), table_name="event")
+    op.drop_index(op.f("ix_event_end_date"), table_name="event")
+    op.drop_index(op.f("ix_event_end_at"), table_name="event")
+    op.drop_table("event")
+    op.drop_index(op.f("ix_absent_event_source_id"), table_name="absent_event")
+    op.drop_index(op.f("ix_absent_event_end_date"), table_name="absent_event")
+    op.drop_index(op.f("ix_absent_event_end_at"), table_name="absent_event")
+    op.drop_table("absent_event")
     op.drop_index(op.f("ix_user_account_scope_id_version"), table_name="user_account")
     op.drop_table("user_account")
     op.drop_index(op.f("ix_task_scope_id_version"), table_name="task")
@@ -459,6 +689,9 @@ def downgrade() -> None:
     op.drop_table("sync_commit")
     op.drop_index(op.f("ix_subscription_scope_id_version"), table_name="subscription")
     op.drop_table("subscription")
+    op.drop_index(op.f("ix_overlap_dismissal_scope_id_version"), table_name="overlap_dismissal")
+    op.drop_index(op.f("ix_overlap_dismissal_expires_at"), table_name="overlap_dismissal")
+    op.drop_table("overlap_dismissal")
     op.drop_index(op.f("ix_nudge_target_id"), table_name="nudge")
     op.drop_index(op.f("ix_nudge_scope_id_version"), table_name="nudge")
     op.drop_index(
@@ -471,6 +704,8 @@ def downgrade() -> None:
     op.drop_table("mutation_result")
     op.drop_index(op.f("ix_medication_refill_scope_id_version"), table_name="medication_refill")
     op.drop_table("medication_refill")
+    op.drop_index(op.f("ix_hidden_source_scope_id_version"), table_name="hidden_source")
+    op.drop_table("hidden_source")
     op.drop_index(op.f("ix_circle_member_user_id"), table_name="circle_member")
     op.drop_index(op.f("ix_circle_member_scope_id_version"), table_name="circle_member")
     op.drop_index(op.f("ix_circle_member_person_id"), table_name="circle_member")
@@ -480,6 +715,11 @@ def downgrade() -> None:
     op.drop_table("circle")
     op.drop_index(op.f("ix_care_shuttle_scope_id_version"), table_name="care_shuttle")
     op.drop_table("care_shuttle")
+    op.drop_index(op.f("ix_calendar_source_scope_id_version"), table_name="calendar_source")
+    op.drop_index(op.f("ix_calendar_source_owner_id"), table_name="calendar_source")
+    op.drop_table("calendar_source")
+    op.drop_index(op.f("ix_calendar_connection_scope_id_version"), table_name="calendar_connection")
+    op.drop_table("calendar_connection")
     op.drop_table("sync_scope")
     op.drop_index(op.f("ix_sign_in_challenge_email"), table_name="sign_in_challenge")
     op.drop_table("sign_in_challenge")

@@ -1,9 +1,40 @@
-"""What this domain does when a workflow changes a member or a user."""
+"""What happens to calendars when a person leaves a circle, or the circle is deleted."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
+from sqlmodel import col, select
+
+from porchlight.calendars.models import CalendarSource, Event
+from porchlight.calendars.sources import move_source
 from porchlight.sync.transaction import Transaction
 
 
 def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -> None:
-    """Runs before the member row of `person_id` is deleted from the circle."""
+    """Returns the sources of `person_id` to them, and takes them off the circle's other events."""
+    for source in _list_shared_sources(transaction, circle_id):
+        if source.owner_id == person_id:
+            move_source(transaction, source, source.owner_id)
+        elif person_id in source.person_ids:
+            source.person_ids = _exclude_person(source.person_ids, person_id) or [source.owner_id]
+    for event in transaction.session.exec(
+        select(Event).where(
+            Event.scope_id == circle_id, col(Event.person_ids).contains([person_id])
+        )
+    ):
+        event.person_ids = _exclude_person(event.person_ids or [], person_id) or None
+
+
+def return_shared_sources(transaction: Transaction, circle_id: UUID) -> None:
+    """Makes every source of the circle private again, with its people unchanged."""
+    for source in _list_shared_sources(transaction, circle_id):
+        move_source(transaction, source, source.owner_id)
+
+
+def _list_shared_sources(transaction: Transaction, circle_id: UUID) -> Sequence[CalendarSource]:
+    statement = select(CalendarSource).where(CalendarSource.scope_id == circle_id)
+    return transaction.session.exec(statement).all()
+
+
+def _exclude_person(person_ids: list[UUID], person_id: UUID) -> list[UUID]:
+    return [each for each in person_ids if each != person_id]
