@@ -155,6 +155,66 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/auth/providers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Providers
+         * @description Lists the providers that this server is configured for.
+         */
+        get: operations["list_providers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/oauth": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Sign In With Provider
+         * @description Exchanges a provider's code for a session, creating the account if needed.
+         */
+        post: operations["sign_in_with_provider"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/oauth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Verify Provider Email
+         * @description Finishes a sign-in to which `POST /auth/oauth` replied `email_code_required`.
+         */
+        post: operations["verify_provider_email"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/circles": {
         parameters: {
             query?: never;
@@ -762,6 +822,21 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["EmptyValues"];
         };
+        /**
+         * EmailCodeReply
+         * @description The provider does not vouch for `email`, so a code was sent to it.
+         */
+        EmailCodeReply: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "email_code_required";
+            /** Email */
+            email: string;
+            /** Ticket */
+            ticket: string;
+        };
         /** EmptyValues */
         EmptyValues: Record<string, never>;
         /** ErrorBody */
@@ -1110,6 +1185,34 @@ export interface components {
          * @enum {string}
          */
         NudgeStatus: "scheduled" | "sent";
+        /** OAuthRequest */
+        OAuthRequest: {
+            provider: components["schemas"]["ProviderName"];
+            /** Code */
+            code: string;
+            /**
+             * Noncesecret
+             * @description The string whose hexadecimal SHA-256 was the request's nonce.
+             */
+            nonceSecret: string;
+            /** Codeverifier */
+            codeVerifier?: string | null;
+            /**
+             * Name
+             * @description The name that Apple's callback relayed.
+             */
+            name?: string | null;
+        };
+        /** OAuthVerifyRequest */
+        OAuthVerifyRequest: {
+            /** Ticket */
+            ticket: string;
+            /**
+             * Secret
+             * @description The 6-digit code.
+             */
+            secret: string;
+        };
         /** OverlapDismissalFields */
         OverlapDismissalFields: {
             /** Key */
@@ -1285,6 +1388,37 @@ export interface components {
          * @enum {string}
          */
         Plan: "solo" | "household" | "founders";
+        /**
+         * ProviderConfig
+         * @description What the app needs to build a provider's authorization request.
+         */
+        ProviderConfig: {
+            name: components["schemas"]["ProviderName"];
+            /** Authorizationurl */
+            authorizationUrl: string;
+            /** Clientid */
+            clientId: string;
+            /** Redirecturi */
+            redirectUri: string;
+            /**
+             * Returnurl
+             * @description The app's URL, to which `redirectUri` relays the result.
+             */
+            returnUrl: string;
+            /** Scopes */
+            scopes: string[];
+            /** Usespkce */
+            usesPkce: boolean;
+            /** Parameters */
+            parameters: {
+                [key: string]: string;
+            };
+        };
+        /**
+         * ProviderName
+         * @enum {string}
+         */
+        ProviderName: "apple" | "google";
         /** ReceiptRequest */
         ReceiptRequest: {
             /** Receipt */
@@ -1358,6 +1492,21 @@ export interface components {
              * Format: email
              */
             email: string;
+        };
+        /** SignedInReply */
+        SignedInReply: {
+            /** Token */
+            token: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /**
+             * Status
+             * @constant
+             */
+            status: "signed_in";
         };
         /**
          * SourceErrorCause
@@ -2043,6 +2192,101 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_providers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProviderConfig"][];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    sign_in_with_provider: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OAuthRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignedInReply"] | components["schemas"]["EmailCodeReply"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    verify_provider_email: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OAuthVerifyRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignedInReply"];
+                };
             };
             /** @description Refused */
             "4XX": {

@@ -11,6 +11,18 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "pending_revocation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="providername", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("refresh_token_ciphertext", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_revocation")),
+    )
+    op.create_table(
         "queued_email",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("ciphertext", sa.LargeBinary(), nullable=False),
@@ -645,6 +657,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_source_id"), "event", ["source_id"], unique=False)
     op.create_table(
+        "provider_identity",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="providername", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_ciphertext", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_provider_identity_user_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_identity")),
+        sa.UniqueConstraint(
+            "provider", "subject", name=op.f("uq_provider_identity_provider_subject")
+        ),
+    )
+    op.create_index(
+        op.f("ix_provider_identity_user_id"), "provider_identity", ["user_id"], unique=False
+    )
+    op.create_table(
         "user_session",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -669,6 +708,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_session_user_id"), table_name="user_session")
     op.drop_index(op.f("ix_user_session_expires_at"), table_name="user_session")
     op.drop_table("user_session")
+    op.drop_index(op.f("ix_provider_identity_user_id"), table_name="provider_identity")
+    op.drop_table("provider_identity")
     op.drop_index(op.f("ix_event_source_id"), table_name="event")
     op.drop_index(op.f("ix_event_scope_id_version"), table_name="event")
     op.drop_index(op.f("ix_event_end_date"), table_name="event")
@@ -728,3 +769,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_queued_email_send_at"), table_name="queued_email")
     op.drop_index(op.f("ix_queued_email_person_id"), table_name="queued_email")
     op.drop_table("queued_email")
+    op.drop_table("pending_revocation")

@@ -1,9 +1,10 @@
-"""Users, their sessions and their pending sign-ins."""
+"""Users, their sessions, their provider identities and their pending sign-ins."""
 
 from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from porchlight.core.database import define_enum_field, define_reference_field
@@ -19,6 +20,11 @@ class Plan(StrEnum):
 class Tone(StrEnum):
     GENTLE = "gentle"
     FIRM = "firm"
+
+
+class ProviderName(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
 
 
 class User(SyncedRow, table=True):
@@ -67,4 +73,29 @@ class SignInChallenge(SQLModel, table=True):
     token_hash: str
     code_hash: str
     failure_count: int = 0
+    expires_at: datetime
+
+
+class ProviderIdentity(SQLModel, table=True):
+    """An Apple or Google account that signs in as `user_id`."""
+
+    __tablename__ = "provider_identity"
+    __table_args__ = (UniqueConstraint("provider", "subject"),)
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    provider: ProviderName = define_enum_field(ProviderName)
+    subject: str
+    user_id: UUID = define_reference_field("user_account.id", ondelete="CASCADE")
+    refresh_token_ciphertext: bytes | None = None
+    """Stored only so that it can be revoked when the account is deleted."""
+
+
+class PendingRevocation(SQLModel, table=True):
+    """The refresh token of a deleted account, until its provider has revoked it."""
+
+    __tablename__ = "pending_revocation"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    provider: ProviderName = define_enum_field(ProviderName)
+    refresh_token_ciphertext: bytes
     expires_at: datetime

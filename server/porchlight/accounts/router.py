@@ -5,6 +5,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
+from porchlight.accounts.app_links import router as app_links_router
 from porchlight.accounts.email_sign_in import redeem_sign_in_secret, send_sign_in_email
 from porchlight.accounts.schemas import SessionReply, SignInEmailRequest, VerifyRequest
 from porchlight.accounts.sessions import (
@@ -20,6 +21,7 @@ from porchlight.core.templates import render_page
 from porchlight.sync.transaction import Transaction, run_transaction
 
 router = APIRouter()
+router.include_router(app_links_router)
 
 
 @router.post("/auth/email", status_code=HTTPStatus.NO_CONTENT)

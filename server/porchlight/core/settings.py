@@ -1,13 +1,15 @@
 """Typed settings, read from environment variables of the same names."""
 
-from typing import Literal, Self
+import re
+from typing import Annotated, Literal, Self
 
 from pydantic import Field, SecretStr, field_validator, model_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "secret")
+FINGERPRINT_PATTERN = re.compile(r"[0-9A-F]{2}(:[0-9A-F]{2}){31}")
 
 
 class Settings(BaseSettings):
@@ -20,6 +22,10 @@ class Settings(BaseSettings):
     """The origin at which phones and email links reach this server."""
     app_url: str = "porchlight://"
     """The prefix of links that open the app."""
+    application_id: str = "app.porchlight"
+    """The iOS bundle identifier and the Android package name, for app links."""
+    android_certificate_fingerprints: Annotated[list[str], NoDecode] = []
+    """The SHA-256 fingerprints of the Android signing certificates, separated by commas."""
 
     smtp_host: str = ""
     smtp_port: int = 587
@@ -45,6 +51,28 @@ class Settings(BaseSettings):
     @classmethod
     def strip_trailing_slash(cls, url: str) -> str:
         return url.rstrip("/")
+
+    @field_validator("android_certificate_fingerprints", mode="before")
+    @classmethod
+    def parse_fingerprints(cls, value: str | list[str]) -> list[str]:
+        items = value.replace(",", " ").split() if isinstance(value, str) else value
+        fingerprints = [item.upper() for item in items]
+        if not all(FINGERPRINT_PATTERN.fullmatch(each) for each in fingerprints):
+            raise ValueError("Each fingerprint must be 32 hexadecimal bytes separated by colons")
+        return fingerprints
+
+    @model_validator(mode="after")
+    def check_provider_values(self) -> Self:
+        if bool(self.google_client_id) != bool(self.google_client_secret):
+            raise ValueError("GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET must be set together")
+        # APPLE_TEAM_ID alone is valid: it enables app links without Apple sign-in.
+        apple_values = (self.apple_services_id, self.apple_key_id, self.apple_private_key)
+        if any(apple_values) and not (all(apple_values) and self.apple_team_id):
+            raise ValueError(
+                "Apple sign-in requires APPLE_SERVICES_ID, APPLE_TEAM_ID, APPLE_KEY_ID "
+                "and APPLE_PRIVATE_KEY"
+            )
+        return self
 
 
 class ProductionSettings(Settings):
