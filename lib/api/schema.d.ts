@@ -215,6 +215,63 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/invites": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Invite
+         * @description The reply is the same whether or not `email` has an account.
+         */
+        post: operations["create_invite"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invites/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Preview Invite
+         * @description Describes the circle of a code without consuming it. Refuses as a redemption would.
+         */
+        post: operations["preview_invite"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invites/{invite_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Revoke Invite */
+        delete: operations["revoke_invite"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/circles": {
         parameters: {
             query?: never;
@@ -226,6 +283,77 @@ export interface paths {
         put?: never;
         /** Create Circle */
         post: operations["create_circle"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/circles/{circle_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete Circle */
+        delete: operations["delete_circle"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/circles/{circle_id}/owner": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Transfer Circle Ownership */
+        put: operations["transfer_circle_ownership"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/circles/{circle_id}/members/{person_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /**
+         * Remove Circle Member
+         * @description Leaves the circle when `person_id` is the caller's. An absent member is not an error.
+         */
+        delete: operations["remove_circle_member"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invites/redeem": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Redeem Invite */
+        post: operations["redeem_invite"];
         delete?: never;
         options?: never;
         head?: never;
@@ -486,6 +614,35 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["NewSourceFields"];
         };
+        /** CreateCircleMemberMutation */
+        CreateCircleMemberMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "circleMember";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["TrackedPersonValues"];
+        };
         /** CreateCircleRequest */
         CreateCircleRequest: {
             /**
@@ -560,6 +717,16 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["HiddenSourceFields"];
+        };
+        /** CreateInviteRequest */
+        CreateInviteRequest: {
+            /**
+             * Circleid
+             * Format: uuid
+             */
+            circleId: string;
+            /** Email */
+            email?: string | null;
         };
         /** CreateMedicationRefillMutation */
         CreateMedicationRefillMutation: {
@@ -660,6 +827,35 @@ export interface components {
              * @constant
              */
             entity: "calendarSource";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** DeleteCircleMemberMutation */
+        DeleteCircleMemberMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "circleMember";
             /**
              * Action
              * @constant
@@ -988,6 +1184,53 @@ export interface components {
              */
             endDate: string;
         };
+        /** InviteCodeRequest */
+        InviteCodeRequest: {
+            /** Code */
+            code: string;
+        };
+        /** InvitePreview */
+        InvitePreview: {
+            /** Circlename */
+            circleName: string;
+            /** Invitername */
+            inviterName: string;
+            /** Ishousehold */
+            isHousehold: boolean;
+            /** Membercount */
+            memberCount: number;
+        };
+        /** InviteRow */
+        InviteRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /** Code */
+            code: string;
+            /** Email */
+            email: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+            /** Usedby */
+            usedBy: string | null;
+            /** Revokedat */
+            revokedAt: string | null;
+        };
         /** MedicationRefillRow */
         MedicationRefillRow: {
             /**
@@ -1091,7 +1334,7 @@ export interface components {
         /** MutationsRequest */
         MutationsRequest: {
             /** Mutations */
-            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
+            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["UpdateReceivedInviteMutation"] | components["schemas"]["UpdateCircleMutation"] | components["schemas"]["CreateCircleMemberMutation"] | components["schemas"]["UpdateCircleMemberMutation"] | components["schemas"]["DeleteCircleMemberMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
         };
         /** NewEventFields */
         NewEventFields: {
@@ -1243,6 +1486,24 @@ export interface components {
              */
             expiresAt: string;
         };
+        /** PartialCircleFields */
+        PartialCircleFields: {
+            /** Name */
+            name?: string;
+            /** Ishousehold */
+            isHousehold?: boolean;
+        };
+        /** PartialCircleMemberFields */
+        PartialCircleMemberFields: {
+            /** Name */
+            name?: string;
+            color?: components["schemas"]["MemberColor"];
+            /**
+             * Guardianid
+             * Format: uuid
+             */
+            guardianId?: string;
+        };
         /** PartialConnectionFields */
         PartialConnectionFields: {
             /** Url */
@@ -1319,6 +1580,10 @@ export interface components {
             quietEnd?: string;
             /** Rideemailsenabled */
             rideEmailsEnabled?: boolean;
+        };
+        /** PartialReceivedInviteFields */
+        PartialReceivedInviteFields: {
+            status?: components["schemas"]["ReceivedInviteStatus"];
         };
         /** PartialRefillFields */
         PartialRefillFields: {
@@ -1423,6 +1688,51 @@ export interface components {
         ReceiptRequest: {
             /** Receipt */
             receipt: string;
+        };
+        /** ReceivedInviteRow */
+        ReceivedInviteRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Circleid
+             * Format: uuid
+             */
+            circleId: string;
+            /** Code */
+            code: string;
+            /** Circlename */
+            circleName: string;
+            /** Invitername */
+            inviterName: string;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+            status: components["schemas"]["ReceivedInviteStatus"];
+        };
+        /**
+         * ReceivedInviteStatus
+         * @enum {string}
+         */
+        ReceivedInviteStatus: "waiting" | "postponed" | "declined";
+        /** RedeemInviteReply */
+        RedeemInviteReply: {
+            /**
+             * Circleid
+             * Format: uuid
+             */
+            circleId: string;
+            /** Circlename */
+            circleName: string;
         };
         /** RefillFields */
         RefillFields: {
@@ -1588,6 +1898,10 @@ export interface components {
         SyncRows: {
             /** User */
             user?: components["schemas"]["UserRow"][];
+            /** Invite */
+            invite?: components["schemas"]["InviteRow"][];
+            /** Receivedinvite */
+            receivedInvite?: components["schemas"]["ReceivedInviteRow"][];
             /** Circle */
             circle?: components["schemas"]["CircleRow"][];
             /** Circlemember */
@@ -1705,6 +2019,30 @@ export interface components {
          * @enum {string}
          */
         Tone: "gentle" | "firm";
+        /** TrackedPersonValues */
+        TrackedPersonValues: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId: string;
+            /** Name */
+            name: string;
+            color: components["schemas"]["MemberColor"];
+        };
+        /** TransferOwnershipRequest */
+        TransferOwnershipRequest: {
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+        };
         /** UpdateCalendarConnectionMutation */
         UpdateCalendarConnectionMutation: {
             /**
@@ -1763,6 +2101,64 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["PartialEditableSourceFields"];
         };
+        /** UpdateCircleMemberMutation */
+        UpdateCircleMemberMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "circleMember";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialCircleMemberFields"];
+        };
+        /** UpdateCircleMutation */
+        UpdateCircleMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "circle";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialCircleFields"];
+        };
         /** UpdateEventMutation */
         UpdateEventMutation: {
             /**
@@ -1820,6 +2216,35 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["PartialRefillFields"];
+        };
+        /** UpdateReceivedInviteMutation */
+        UpdateReceivedInviteMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "receivedInvite";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialReceivedInviteFields"];
         };
         /** UpdateTaskMutation */
         UpdateTaskMutation: {
@@ -2299,6 +2724,101 @@ export interface operations {
             };
         };
     };
+    create_invite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateInviteRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InviteRow"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    preview_invite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["InviteCodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InvitePreview"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    revoke_invite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                invite_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     create_circle: {
         parameters: {
             query?: never;
@@ -2320,6 +2840,131 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_circle: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                circle_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    transfer_circle_ownership: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                circle_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TransferOwnershipRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    remove_circle_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                circle_id: string;
+                person_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    redeem_invite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["InviteCodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RedeemInviteReply"];
+                };
             };
             /** @description Refused */
             "4XX": {

@@ -1,12 +1,15 @@
-"""The sample circles and their people."""
+"""The sample circles, their people, and an invite that waits for Dana."""
 
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from dev.seed.accounts import ALEX, DANA, HANA, HANAS_RELATIVES, PRIYA, SAM, SampleAccount
 from dev.seed.seeder import Seeder, derive_sample_id
-from porchlight.circles.models import CircleMember, MemberColor, MemberKind
-from porchlight.circles.schemas import CreateCircleRequest
+from porchlight.circles.invites import create_invite
+from porchlight.circles.membership import list_memberships
+from porchlight.circles.models import MemberColor
+from porchlight.circles.received_invites import deliver_addressed_invites
+from porchlight.circles.schemas import CreateCircleRequest, CreateInviteRequest
 from porchlight.circles.service import add_account_member, create_circle
 from porchlight.sync.transaction import Transaction
 
@@ -14,6 +17,7 @@ HOME_ID = derive_sample_id("Home")
 SOCCER_ID = derive_sample_id("Soccer families")
 GRANDMA_ID = derive_sample_id("Grandma Ruth")
 FULL_HOUSE_ID = derive_sample_id("Full house")
+SWIM_TEAM_ID = derive_sample_id("Swim team parents")
 
 MAYA_ID = derive_sample_id("Maya")
 LEO_ID = derive_sample_id("Leo")
@@ -34,6 +38,15 @@ def seed_circles(seeder: Seeder) -> None:
     _seed_tracked_person(seeder, GRANDMA_ID, "Ruth", ALEX, MemberColor.PURPLE)
 
     _seed_circle(seeder, "Full house", HANA, HANAS_RELATIVES, is_household=True)
+
+    _seed_circle(seeder, "Swim team parents", PRIYA, [])
+    request = CreateInviteRequest(circle_id=SWIM_TEAM_ID, email=DANA.email)
+    seeder.run_as(PRIYA.id, lambda transaction: create_invite(transaction, request))
+    deliver_addressed_invites(seeder.context)
+
+    _seed_account_color(seeder, DANA, MemberColor.GREEN)
+    _seed_account_color(seeder, ALEX, MemberColor.BLUE)
+    _seed_account_color(seeder, PRIYA, MemberColor.PURPLE)
 
 
 def _seed_circle(
@@ -60,20 +73,23 @@ def _seed_account_member(seeder: Seeder, circle_id: UUID, account: SampleAccount
     seeder.run_as(account.id, join_circle)
 
 
+def _seed_account_color(seeder: Seeder, account: SampleAccount, color: MemberColor) -> None:
+    def set_color(transaction: Transaction) -> None:
+        for member in list_memberships(transaction, account.id):
+            member.color = color
+
+    seeder.run_as(account.id, set_color)
+
+
 def _seed_tracked_person(
     seeder: Seeder, circle_id: UUID, name: str, guardian: SampleAccount, color: MemberColor
 ) -> None:
-    def add_person(transaction: Transaction) -> None:
-        transaction.session.add(
-            CircleMember(
-                scope_id=circle_id,
-                person_id=derive_sample_id(name),
-                guardian_id=guardian.id,
-                name=name,
-                kind=MemberKind.TRACKED,
-                color=color,
-                created_at=transaction.now,
-            )
-        )
-
-    seeder.run_as(guardian.id, add_person)
+    seeder.create_row(
+        guardian.id,
+        "circleMember",
+        uuid4(),
+        scopeId=circle_id,
+        personId=derive_sample_id(name),
+        name=name,
+        color=color,
+    )

@@ -306,6 +306,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "invite",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.Column("revoked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_invite_scope_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite")),
+        sa.UniqueConstraint("code", name=op.f("uq_invite_code")),
+    )
+    op.create_index(op.f("ix_invite_creator_id"), "invite", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_invite_email"), "invite", ["email"], unique=False)
+    op.create_index(op.f("ix_invite_expires_at"), "invite", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_invite_scope_id_version"), "invite", ["scope_id", "version"], unique=False
+    )
+    op.create_index(op.f("ix_invite_used_by"), "invite", ["used_by"], unique=False)
+    op.create_table(
         "medication_refill",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -428,6 +455,49 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_overlap_dismissal_scope_id_version"),
         "overlap_dismissal",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "received_invite",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("invite_id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("circle_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("inviter_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "waiting",
+                "postponed",
+                "declined",
+                name="receivedinvitestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_received_invite_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_received_invite")),
+        sa.UniqueConstraint("invite_id", name=op.f("uq_received_invite_invite_id")),
+    )
+    op.create_index(
+        op.f("ix_received_invite_circle_id"), "received_invite", ["circle_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_received_invite_scope_id_version"),
+        "received_invite",
         ["scope_id", "version"],
         unique=False,
     )
@@ -730,6 +800,9 @@ def downgrade() -> None:
     op.drop_table("sync_commit")
     op.drop_index(op.f("ix_subscription_scope_id_version"), table_name="subscription")
     op.drop_table("subscription")
+    op.drop_index(op.f("ix_received_invite_scope_id_version"), table_name="received_invite")
+    op.drop_index(op.f("ix_received_invite_circle_id"), table_name="received_invite")
+    op.drop_table("received_invite")
     op.drop_index(op.f("ix_overlap_dismissal_scope_id_version"), table_name="overlap_dismissal")
     op.drop_index(op.f("ix_overlap_dismissal_expires_at"), table_name="overlap_dismissal")
     op.drop_table("overlap_dismissal")
@@ -745,6 +818,12 @@ def downgrade() -> None:
     op.drop_table("mutation_result")
     op.drop_index(op.f("ix_medication_refill_scope_id_version"), table_name="medication_refill")
     op.drop_table("medication_refill")
+    op.drop_index(op.f("ix_invite_used_by"), table_name="invite")
+    op.drop_index(op.f("ix_invite_scope_id_version"), table_name="invite")
+    op.drop_index(op.f("ix_invite_expires_at"), table_name="invite")
+    op.drop_index(op.f("ix_invite_email"), table_name="invite")
+    op.drop_index(op.f("ix_invite_creator_id"), table_name="invite")
+    op.drop_table("invite")
     op.drop_index(op.f("ix_hidden_source_scope_id_version"), table_name="hidden_source")
     op.drop_table("hidden_source")
     op.drop_index(op.f("ix_circle_member_user_id"), table_name="circle_member")

@@ -1,12 +1,18 @@
-"""The synced tables of this domain."""
+"""The synced invites. Circles and members are declared in `workflows.circle_entities`."""
 
 from typing import Any
 
-from porchlight.circles.models import Circle, CircleMember
-from porchlight.circles.schemas import CircleMemberRow, CircleRow
-from porchlight.sync.entity import Entity
+from porchlight.circles.models import Invite, ReceivedInvite
+from porchlight.circles.received_invites import answer_received_invite
+from porchlight.circles.schemas import InviteRow, ReceivedInviteFields, ReceivedInviteRow
+from porchlight.sync.entity import Entity, UpdateHandler
 
 ENTITIES: list[Entity[Any]] = [
-    Entity("circle", Circle, CircleRow),
-    Entity("circleMember", CircleMember, CircleMemberRow),
+    Entity("invite", Invite, InviteRow),
+    Entity(
+        "receivedInvite",
+        ReceivedInvite,
+        ReceivedInviteRow,
+        update=UpdateHandler(ReceivedInviteFields, answer_received_invite),
+    ),
 ]

@@ -21,6 +21,10 @@ def list_members(transaction: Transaction, circle_id: UUID) -> Sequence[CircleMe
     ).all()
 
 
+def list_account_holder_ids(transaction: Transaction, circle_id: UUID) -> list[UUID]:
+    return [member.user_id for member in list_members(transaction, circle_id) if member.user_id]
+
+
 def list_memberships(transaction: Transaction, user_id: UUID) -> Sequence[CircleMember]:
     statement = select(CircleMember).where(CircleMember.user_id == user_id)
     return transaction.session.exec(statement).all()
@@ -32,6 +36,21 @@ def find_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -> C
             CircleMember.scope_id == circle_id, CircleMember.person_id == person_id
         )
     ).first()
+
+
+def get_account_holder(
+    transaction: Transaction, circle_id: UUID, user_id: UUID, *, field: str
+) -> CircleMember:
+    """Loads the member that the user named in `field`, who must have an account."""
+    member = find_member(transaction, circle_id, user_id)
+    if member is None or member.user_id is None:
+        raise InvalidInputError(
+            "not_an_account_holder",
+            detail=f"{field} {user_id} is not an account holder in circle {circle_id}",
+            message="Choose someone in this circle who has an account.",
+            field=field,
+        )
+    return member
 
 
 def find_responsible_user_id(

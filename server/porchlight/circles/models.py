@@ -1,4 +1,4 @@
-"""Circles and their members."""
+"""Circles, their members and their invites."""
 
 from datetime import datetime
 from enum import StrEnum
@@ -30,6 +30,12 @@ class MemberColor(StrEnum):
     ORANGE = "orange"
 
 
+class ReceivedInviteStatus(StrEnum):
+    WAITING = "waiting"
+    POSTPONED = "postponed"
+    DECLINED = "declined"
+
+
 class Circle(SyncedRow, table=True):
     """A group that shares records. Its id is also the id of its scope."""
 
@@ -58,3 +64,42 @@ class CircleMember(SyncedRow, table=True):
     role: MemberRole = define_enum_field(MemberRole, default=MemberRole.MEMBER)
     color: MemberColor = define_enum_field(MemberColor)
     created_at: datetime
+
+
+class Invite(SyncedRow, table=True):
+    """A single-use code for the circle `scope_id`. Only its creator, `recipient_id`, reads it."""
+
+    __tablename__ = "invite"
+    __table_args__ = (define_sync_index(),)
+
+    code: str = Field(unique=True)
+    creator_id: UUID = Field(index=True)
+    email: str | None = Field(default=None, index=True)
+    created_at: datetime
+    expires_at: datetime = Field(index=True)
+    used_by: UUID | None = Field(default=None, index=True)
+    revoked_at: datetime | None = None
+
+    def is_open(self, now: datetime) -> bool:
+        return self.used_by is None and self.revoked_at is None and self.expires_at > now
+
+
+class ReceivedInvite(SyncedRow, table=True):
+    """The addressee's copy of an `Invite`, in their private scope.
+
+    Delivering or answering it leaves the `Invite` unchanged, so its creator cannot tell whether
+    the address has an account.
+    """
+
+    __tablename__ = "received_invite"
+    __table_args__ = (define_sync_index(),)
+
+    invite_id: UUID = Field(unique=True)
+    circle_id: UUID = Field(index=True)
+    code: str
+    circle_name: str
+    inviter_name: str
+    expires_at: datetime
+    status: ReceivedInviteStatus = define_enum_field(
+        ReceivedInviteStatus, default=ReceivedInviteStatus.WAITING
+    )
