@@ -215,6 +215,46 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/account/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Export Own Account
+         * @description Returns every record that the user can read, as indented JSON.
+         */
+        get: operations["export_own_account"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account/deletion": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Delete Own Account
+         * @description Deletes the account in one transaction, and then revokes its Apple token.
+         */
+        post: operations["delete_own_account"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/invites": {
         parameters: {
             query?: never;
@@ -441,6 +481,36 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** AccountExport */
+        AccountExport: {
+            /**
+             * Formatversion
+             * @default 1
+             * @constant
+             */
+            formatVersion?: 1;
+            /**
+             * Exportedat
+             * Format: date-time
+             */
+            exportedAt: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Provideridentities */
+            providerIdentities: components["schemas"]["ExportedIdentity"][];
+            /**
+             * Records
+             * @description By entity name, the rows that `GET /sync` returns without a cursor.
+             */
+            records: {
+                [key: string]: {
+                    [key: string]: unknown;
+                }[];
+            };
+        };
         /**
          * BillingPeriod
          * @enum {string}
@@ -815,6 +885,16 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["TaskFields"];
         };
+        /** DeleteAccountRequest */
+        DeleteAccountRequest: {
+            /**
+             * Newownerids
+             * @description By circle id, the new owner of each owned circle that has other account holders. Null deletes the circle.
+             */
+            newOwnerIds: {
+                [key: string]: string | null;
+            };
+        };
         /** DeleteCalendarSourceMutation */
         DeleteCalendarSourceMutation: {
             /**
@@ -1083,6 +1163,12 @@ export interface components {
             endDate: string | null;
             /** Personids */
             personIds: string[] | null;
+        };
+        /** ExportedIdentity */
+        ExportedIdentity: {
+            provider: components["schemas"]["ProviderName"];
+            /** Subject */
+            subject: string;
         };
         /** HealthReply */
         HealthReply: {
@@ -2712,6 +2798,66 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["SignedInReply"];
                 };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    export_own_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccountExport"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_own_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeleteAccountRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Refused */
             "4XX": {

@@ -11,7 +11,7 @@ from porchlight.accounts.models import SignInChallenge
 from porchlight.core.context import Context
 from porchlight.core.crypto import hash_secret
 from porchlight.core.database import connect_autocommit
-from porchlight.core.email_outbox import queue_email
+from porchlight.core.email_outbox import QueuedEmail, queue_email
 from porchlight.core.errors import InvalidInputError
 from porchlight.core.rate_limits import RateLimit, enforce_rate_limit
 from porchlight.core.templates import Link, compose_email
@@ -32,12 +32,6 @@ def send_sign_in_email(context: Context, email: str, client_address: str) -> Non
 
     token = secrets.token_hex(32)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    challenge = SignInChallenge(
-        email=email,
-        token_hash=hash_secret(context.settings, token),
-        code_hash=hash_secret(context.settings, code),
-        expires_at=context.clock.get_now() + CHALLENGE_LIFETIME,
-    )
     message = compose_email(
         to=email,
         subject=f"{code} is your Porchlight code",
@@ -47,6 +41,13 @@ def send_sign_in_email(context: Context, email: str, client_address: str) -> Non
         # A URL fragment reaches neither the server's logs nor a link scanner's request.
         link=Link("Sign in to Porchlight", f"{context.settings.public_url}/sign-in#{token}"),
         footer="It works once, for 15 minutes. If you didn’t ask for it, there’s nothing to do.",
+    )
+    challenge = SignInChallenge(
+        id=message.id,
+        email=email,
+        token_hash=hash_secret(context.settings, token),
+        code_hash=hash_secret(context.settings, code),
+        expires_at=context.clock.get_now() + CHALLENGE_LIFETIME,
     )
     with Session(context.engine) as session, session.begin():
         session.add(challenge)
@@ -91,6 +92,13 @@ def redeem_sign_in_secret(context: Context, email: str, secret: str, client_addr
         message="That code or link no longer works. Send a new one.",
         field="secret",
     )
+
+
+def delete_challenges(session: Session, email: str) -> None:
+    """Deletes the challenges of `email`, and their emails if those are still queued."""
+    challenge_ids = select(SignInChallenge.id).where(SignInChallenge.email == email)
+    session.exec(delete(QueuedEmail).where(col(QueuedEmail.id).in_(challenge_ids)))
+    session.exec(delete(SignInChallenge).where(col(SignInChallenge.email) == email))
 
 
 def purge_expired_challenges(context: Context) -> None:

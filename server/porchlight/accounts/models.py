@@ -64,11 +64,11 @@ class UserSession(SQLModel, table=True):
 
 
 class SignInChallenge(SQLModel, table=True):
-    """The link token and the code of one sign-in email."""
+    """The link token and the code of one sign-in email, with which it shares its id."""
 
     __tablename__ = "sign_in_challenge"
 
-    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    id: UUID = Field(primary_key=True)
     email: str = Field(index=True)
     token_hash: str
     code_hash: str
