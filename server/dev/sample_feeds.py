@@ -78,4 +78,4 @@ def _serialize_feed(feed: SampleFeed, first_date: date, zone: ZoneInfo) -> bytes
         if sample.week_count > 1:
             event.add("rrule", {"freq": "weekly", "count": sample.week_count})
         calendar.add_component(event)
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())
