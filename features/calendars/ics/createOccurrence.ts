@@ -1,4 +1,4 @@
-import type { FeedEvent, Period } from './parseEvent';
+import { type FeedEvent, isOverride, type Period } from './parseEvent';
 import type { DateValue, Duration } from './parseValues';
 import type { RuleCache } from './ruleCache';
 import { convertToInstant, type TimeZone } from './timeZone';
@@ -36,11 +36,8 @@ export type Template = {
   isRecurring: boolean;
 };
 
-export function createTemplate(
-  event: FeedEvent,
-  isRecurring: boolean,
-  context: ExpansionContext,
-): Template {
+export function createTemplate(event: FeedEvent, context: ExpansionContext): Template {
+  const isRecurring = isOverride(event) || event.rules.length > 0 || event.addedPeriods.length > 0;
   const zone = getZone(event.start, context.viewerZone, context);
   const duration = computeDuration(event, zone, context);
   return { event, allDay: event.start.isDate, zone, duration, isRecurring };

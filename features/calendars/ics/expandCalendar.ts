@@ -1,11 +1,12 @@
 import type { ExpansionContext, Occurrence } from './createOccurrence';
 import { expandEvents } from './expandEvents';
 import { FeedError, MAX_OCCURRENCE_COUNT } from './FeedError';
-import { createEventFilter, type FeedEvent, parseEvent } from './parseEvent';
+import { createEventClassifier, readGroupKey } from './filterEvents';
+import { EVENT_PROPERTY_NAMES, type FeedEvent, parseEvent } from './parseEvent';
+import { createPropertyParser } from './parseProperties';
 import { type Component, readComponents } from './readComponents';
 import { createZoneResolver, resolveViewerZone } from './resolveZone';
 import { createRuleCache } from './ruleCache';
-import { DAY_MS } from './wallTime';
 
 export type { Occurrence };
 
@@ -22,10 +23,16 @@ export type ExpandOptions = {
 /** A computation that yields its completed fraction wherever it can be paused. */
 type Steps<Result> = Generator<number, Result>;
 
-type Feed = { eventGroups: FeedEvent[][]; zoneComponents: Component[] };
+type Feed = {
+  /** The unparsed events of each UID that may have an occurrence in the window. */
+  eventGroups: string[][];
+  zoneComponents: Component[];
+};
 
-const TIME_SLICE_MS = 16;
-const PARSING_FRACTION = 0.6;
+const TIME_SLICE_MS = 30;
+const READING_FRACTION = 0.4;
+/** Bounds the work on instances that are never counted, such as excluded ones. */
+const MAX_STEP_COUNT = 500_000;
 
 /**
  * Returns the occurrences in an iCalendar feed that overlap the window, sorted by start, UID, end
@@ -49,49 +56,68 @@ export async function expandCalendar(text: string, options: ExpandOptions): Prom
   return step.value;
 }
 
-function* parseFeed(text: string, windowStart: number, windowEnd: number): Steps<Feed> {
-  // The margins exceed every UTC offset.
-  const isCandidateEvent = createEventFilter(windowStart - 2 * DAY_MS, windowEnd + DAY_MS);
-  const eventsByUid = new Map<string | FeedEvent, FeedEvent[]>();
+function* readFeed(text: string, windowStart: number, windowEnd: number): Steps<Feed> {
+  const classifyEvent = createEventClassifier(windowStart, windowEnd);
+  const groupsByKey = new Map<string, string[]>();
+  const candidateGroups = new Set<string[]>();
   const zoneComponents: Component[] = [];
 
-  for (const component of readComponents(text)) {
-    const { name, content, progress } = component;
-    if (name === 'VCALENDAR' || name === 'VTIMEZONE') zoneComponents.push(component);
+  for (const { components, progress } of readComponents(text)) {
+    for (const component of components) {
+      const { name, content } = component;
+      if (name === 'VCALENDAR' || name === 'VTIMEZONE') zoneComponents.push(component);
+      const relevance = name === 'VEVENT' ? classifyEvent(content) : 'irrelevant';
+      if (relevance === 'irrelevant') continue;
 
-    const event = name === 'VEVENT' && isCandidateEvent(content) && parseEvent(content);
-    if (event) {
+      const key = readGroupKey(content);
+      const group = groupsByKey.get(key) ?? [];
+      group.push(content);
       // Events without a UID are unrelated to each other.
-      const key = event.uid || event;
-      const events = eventsByUid.get(key) ?? [];
-      events.push(event);
-      eventsByUid.set(key, events);
+      if (key !== '') groupsByKey.set(key, group);
+      if (relevance === 'candidate') candidateGroups.add(group);
     }
-    yield progress * PARSING_FRACTION;
+    yield progress * READING_FRACTION;
   }
-  return { eventGroups: [...eventsByUid.values()], zoneComponents };
+  return { eventGroups: [...candidateGroups], zoneComponents };
 }
 
 function* expandFeed(text: string, options: ExpandOptions): Steps<Occurrence[]> {
   const windowStart = options.windowStart.getTime();
   const windowEnd = options.windowEnd.getTime();
-  const { eventGroups, zoneComponents } = yield* parseFeed(text, windowStart, windowEnd);
+  const { eventGroups, zoneComponents } = yield* readFeed(text, windowStart, windowEnd);
 
   const ruleCache = createRuleCache();
   const viewerZone = resolveViewerZone(options.timeZone);
   const resolveZone = createZoneResolver(zoneComponents, viewerZone, ruleCache);
   const context: ExpansionContext = { windowStart, windowEnd, viewerZone, resolveZone, ruleCache };
+  return yield* expandGroups(eventGroups, context);
+}
 
+function* expandGroups(eventGroups: string[][], context: ExpansionContext): Steps<Occurrence[]> {
+  const parseProperties = createPropertyParser(EVENT_PROPERTY_NAMES);
   const occurrencesByKey = new Map<string, Occurrence>();
-  for (const [index, events] of eventGroups.entries()) {
-    const progress = PARSING_FRACTION + ((1 - PARSING_FRACTION) * index) / eventGroups.length;
-    for (const occurrence of expandEvents(events, context)) {
-      if (occurrence) occurrencesByKey.set(createSortKey(occurrence), occurrence);
-      if (occurrencesByKey.size > MAX_OCCURRENCE_COUNT) throw new FeedError('too_many_occurrences');
+  let stepCount = 0;
+
+  for (const [index, contents] of eventGroups.entries()) {
+    const progress = READING_FRACTION + ((1 - READING_FRACTION) * index) / eventGroups.length;
+    const events: FeedEvent[] = [];
+    for (const content of contents) {
+      const event = parseEvent(parseProperties(content));
+      if (event) events.push(event);
       yield progress;
     }
+
+    for (const occurrence of expandEvents(events, context)) {
+      if (occurrence) occurrencesByKey.set(createSortKey(occurrence), occurrence);
+      else yield progress;
+      stepCount++;
+      if (occurrencesByKey.size > MAX_OCCURRENCE_COUNT || stepCount > MAX_STEP_COUNT) {
+        throw new FeedError('too_many_occurrences');
+      }
+    }
   }
-  return [...occurrencesByKey.keys()].sort().flatMap((key) => occurrencesByKey.get(key) ?? []);
+  const sortedKeys = [...occurrencesByKey.keys()].sort();
+  return sortedKeys.map((key) => occurrencesByKey.get(key)).filter((value) => value !== undefined);
 }
 
 /** Occurrences with equal keys are duplicates. NUL sorts before every other character. */

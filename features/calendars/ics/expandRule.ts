@@ -39,24 +39,45 @@ export type RuleRange = {
  */
 export function* expandRule(rule: Rule, range: RuleRange, cache: RuleCache): Generator<number> {
   const first = Math.max(range.first, rule.start + 1);
-  if (first > Math.min(range.last, range.until)) return;
+  if (first > Math.min(range.last, range.until, estimateCountEnd(rule))) return;
   const last = Math.min(range.last, range.until, findCountEnd(rule, range.last, cache));
   if (first > last) return;
 
-  // The days of the whole range are requested, so that other series find them in the cache.
-  for (const { day, times } of listInstances(
-    rule,
-    getDay(range.first),
-    getDay(range.last),
-    cache,
-  )) {
-    if (day < getDay(first)) continue;
-    for (const time of times) {
-      const wallTime = day * DAY_MS + time;
-      if (wallTime > last) return;
-      if (wallTime >= first) yield wallTime;
+  for (let year = getYear(getDay(first)); year <= getYear(getDay(last)); year++) {
+    // The bounds depend on `range` and not on the series, so that other series hit the cache.
+    const firstDay = Math.max(createDay(year, 1, 1), getDay(range.first));
+    const lastDay = Math.min(createDay(year, 12, 31), getDay(range.last));
+    for (const { day, times } of listInstances(rule, firstDay, lastDay, cache)) {
+      if (day < getDay(first)) continue;
+      for (const time of times) {
+        const wallTime = day * DAY_MS + time;
+        if (wallTime > last) return;
+        if (wallTime >= first) yield wallTime;
+      }
     }
   }
+}
+
+/** Returns a wall time by which COUNT is certainly reached, without iterating, or Infinity. */
+function estimateCountEnd(rule: Rule): number {
+  if (rule.count === undefined || !hasInstanceInEveryPeriod(rule)) return Infinity;
+  return rule.start + rule.count * rule.interval * getMaxPeriodDays(rule.frequency) * DAY_MS;
+}
+
+/** Recognizes the common rules, and returns false for all others. */
+function hasInstanceInEveryPeriod({ frequency, parts }: Rule): boolean {
+  const { BYDAY, BYMONTHDAY, BYMONTH, BYYEARDAY, BYWEEKNO, BYSETPOS } = parts;
+  if (BYMONTH || BYYEARDAY || BYWEEKNO || BYSETPOS) return false;
+  if (frequency === 'DAILY') return !BYDAY && !BYMONTHDAY;
+  if (frequency === 'WEEKLY') return !BYMONTHDAY;
+  if (frequency !== 'MONTHLY') return false;
+  // Every month has 28 days, and four of each weekday.
+  if (BYDAY) return !BYMONTHDAY && BYDAY.some((code) => Math.abs(parseInt(code, 10) || 1) <= 4);
+  return BYMONTHDAY?.some((monthDay) => monthDay !== 0 && Math.abs(monthDay) <= 28) ?? false;
+}
+
+function getMaxPeriodDays(frequency: string): number {
+  return { YEARLY: 366, MONTHLY: 31, WEEKLY: 7 }[frequency] ?? 1;
 }
 
 /** Returns the wall time at which COUNT is reached, or Infinity if not by the year of `last`. */
@@ -98,13 +119,13 @@ function listInstances(
     }));
   }
 
-  const times = listPeriodTimes(rule, DAY_MS);
+  const times = listPeriodTimes(rule, DAY_MS, cache);
   const positions = rule.parts.BYSETPOS;
   if (!positions)
     return listRuleDays(rule, firstDay, lastDay, cache).map((day) => ({ day, times }));
 
   // BYSETPOS counts within whole periods, which may begin or end outside the range.
-  const marginDays = { YEARLY: 366, MONTHLY: 31 }[rule.frequency] ?? 7;
+  const marginDays = getMaxPeriodDays(rule.frequency);
   const days = listRuleDays(rule, firstDay - marginDays, lastDay + marginDays, cache);
   return groupDaysByPeriod(rule, days)
     .flatMap((periodDays) => selectPositions(periodDays, times, positions))
@@ -112,18 +133,21 @@ function listInstances(
 }
 
 /** Returns the offsets of the instances from the start of a day, hour, minute or second. */
-function listPeriodTimes({ parts, start }: Rule, periodMs: number): number[] {
+function listPeriodTimes({ parts, start }: Rule, periodMs: number, cache: RuleCache): number[] {
   const { BYHOUR, BYMINUTE, BYSECOND } = parts;
-  if (!BYHOUR && !BYMINUTE && !BYSECOND) return [computeModulo(start, periodMs)];
+  const startOffset = computeModulo(start, periodMs);
+  if (!BYHOUR && !BYMINUTE && !BYSECOND) return [startOffset];
 
-  let times = [0];
-  for (const { name, unitMs, unitCount } of TIME_PARTS) {
-    if (unitMs >= periodMs) continue;
-    const values = parts[name] ?? [computeModulo(Math.floor(start / unitMs), unitCount)];
-    const validValues = sortUnique(values.filter((value) => value < unitCount));
-    times = times.flatMap((time) => validValues.map((value) => time + value * unitMs));
-  }
-  return times;
+  return cache([periodMs, startOffset, BYHOUR, BYMINUTE, BYSECOND].join('/'), () => {
+    let times = [0];
+    for (const { name, unitMs, unitCount } of TIME_PARTS) {
+      if (unitMs >= periodMs) continue;
+      const values = parts[name] ?? [Math.floor(startOffset / unitMs) % unitCount];
+      const validValues = sortUnique(values.filter((value) => value < unitCount));
+      times = times.flatMap((time) => validValues.map((value) => time + value * unitMs));
+    }
+    return times;
+  });
 }
 
 function listSubDailyTimes(rule: Rule, day: number, periodMs: number, cache: RuleCache): number[] {
@@ -136,7 +160,7 @@ function listSubDailyTimes(rule: Rule, day: number, periodMs: number, cache: Rul
 
   const key = [periodMs, stepMs, firstPeriod, startOffset, BYHOUR, BYMINUTE, BYSECOND, BYSETPOS];
   return cache(key.join('/'), () => {
-    const periodTimes = listPeriodTimes(rule, periodMs);
+    const periodTimes = listPeriodTimes(rule, periodMs, cache);
     const offsets = BYSETPOS
       ? selectPositions([day], periodTimes, BYSETPOS).flatMap(({ times }) => times)
       : periodTimes;

@@ -1,8 +1,8 @@
 /**
- * ical.js iterates the days of a rule, one BYxxx value at a time. Given whole rules, its iterator
- * never returns from an unsatisfiable one (FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30), turns 29 February
- * into 1 March, and misreads BYWEEKNO and INTERVAL with BYMONTH. The parts that only remove days
- * are therefore applied here, as filters.
+ * ical.js expands BYDAY and BYYEARDAY within one week or one year, and the series of a feed share
+ * the result. This module steps between those periods and applies the other parts. Given a whole
+ * rule, the iterator of ical.js never returns from FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30, turns
+ * 29 February into 1 March, and misreads BYWEEKNO, negative BYMONTHDAY and INTERVAL with BYMONTH.
  */
 import ICAL from 'ical.js';
 
@@ -14,12 +14,15 @@ import {
   createRange,
   DAY_MS,
   getDay,
+  getMonthIndex,
   getWeekday,
   getYear,
   sortUnique,
 } from './wallTime';
 
 const ALL_MONTHS = createRange(1, 12);
+/** Any day serves whose week lies within one year. */
+const SAMPLE_DAY = createDay(2001, 7, 1);
 
 /** Returns the sorted days from `firstDay` to `lastDay` that match `rule`, before BYSETPOS. */
 export function listRuleDays(
@@ -38,7 +41,7 @@ export function listRuleDays(
 export function getPeriodIndex({ frequency, weekStart }: Rule, day: number): number {
   if (frequency === 'WEEKLY') return Math.floor(getWeekStartDay(day, weekStart) / 7);
   if (frequency === 'YEARLY') return getYear(day);
-  if (frequency === 'MONTHLY') return getYear(day) * 12 + new Date(day * DAY_MS).getUTCMonth();
+  if (frequency === 'MONTHLY') return getMonthIndex(day);
   return day;
 }
 
@@ -48,62 +51,114 @@ function listCandidateDays(
   lastDay: number,
   cache: RuleCache,
 ): number[] {
+  const { frequency, interval, parts } = rule;
   const startDay = getDay(rule.start);
 
-  if (rule.frequency === 'MONTHLY' || rule.frequency === 'YEARLY') {
+  if (frequency === 'MONTHLY' || frequency === 'YEARLY') {
     const startPeriod = getPeriodIndex(rule, startDay);
     return createRange(getYear(firstDay), getYear(lastDay))
-      .flatMap((year) => listYearDays(rule, year, cache))
+      .flatMap((year) => listYearDays(rule, year, listMonths(rule, year, firstDay, lastDay), cache))
       .filter((day) => day >= firstDay && day <= lastDay)
-      .filter((day) => (getPeriodIndex(rule, day) - startPeriod) % rule.interval === 0);
+      .filter(
+        (day) => interval === 1 || (getPeriodIndex(rule, day) - startPeriod) % interval === 0,
+      );
   }
 
-  // Fast-forwards to the first repetition of `anchorDay` that is not before `firstDay`.
-  function listRepetitions(frequency: string, interval: number, anchorDay: number): number[] {
-    const stepDays = frequency === 'WEEKLY' ? interval * 7 : interval;
-    const alignedDay = anchorDay + Math.ceil((firstDay - anchorDay) / stepDays) * stepDays;
-    // ical.js steps through an interval day by day, so one that exceeds the range is shortened.
-    const boundedInterval = Math.min(interval, lastDay - firstDay + 1);
-    return iterateDays(`FREQ=${frequency};INTERVAL=${boundedInterval}`, alignedDay, lastDay, cache);
-  }
-
-  const weekdays = rule.parts.BYDAY?.map((code) => WEEKDAY_CODES.indexOf(code.slice(-2)));
-  if (rule.frequency === 'WEEKLY' && weekdays) {
+  const weekdayCodes = parts.BYDAY?.map((code) => code.slice(-2));
+  if (frequency === 'WEEKLY') {
     const weekStartDay = getWeekStartDay(startDay, rule.weekStart);
-    const anchorDays = weekdays.map(
-      (weekday) => weekStartDay + ((weekday - rule.weekStart + 7) % 7),
-    );
-    return mergeDays(anchorDays.map((day) => listRepetitions('WEEKLY', rule.interval, day)));
+    const offsets = listWeekOffsets(weekdayCodes ?? [], rule.weekStart, cache);
+    return repeatPeriod(weekStartDay, interval * 7, offsets, firstDay, lastDay);
   }
 
-  const dayInterval = SUB_DAILY_PERIOD_MS[rule.frequency] ? 1 : rule.interval;
-  const days = listRepetitions('DAILY', dayInterval, startDay);
-  return weekdays ? days.filter((day) => weekdays.includes(getWeekday(day))) : days;
+  const stepDays = SUB_DAILY_PERIOD_MS[frequency] ? 1 : interval;
+  const days = repeatPeriod(startDay, stepDays, [0], firstDay, lastDay);
+  if (!weekdayCodes) return days;
+  return days.filter((day) => weekdayCodes.includes(WEEKDAY_CODES[getWeekday(day)] ?? ''));
 }
 
-function listYearDays({ frequency, parts }: Rule, year: number, cache: RuleCache): number[] {
-  // In a monthly rule, or with BYMONTH, 2TU is the second Tuesday of a month and not of the year.
-  const months = parts.BYMONTH ?? (frequency === 'MONTHLY' ? ALL_MONTHS : undefined);
-  const patterns =
-    parts.BYDAY?.map((code) => (months ? `BYMONTH=${months};BYDAY=${code}` : `BYDAY=${code}`)) ??
-    parts.BYYEARDAY?.map((yearDay) => `BYYEARDAY=${yearDay}`) ??
-    parts.BYMONTHDAY?.map((monthDay) => `BYMONTH=${months ?? ALL_MONTHS};BYMONTHDAY=${monthDay}`) ??
-    [];
-  const firstDay = createDay(year, 1, 1);
-  const lastDay = createDay(year, 12, 31);
-  return mergeDays(
-    patterns.map((pattern) => iterateDays(`FREQ=YEARLY;${pattern}`, firstDay, lastDay, cache)),
+/** Repeats the days at `offsets` from `anchorDay`, skipping directly to the period of `firstDay`. */
+function repeatPeriod(
+  anchorDay: number,
+  stepDays: number,
+  offsets: number[],
+  firstDay: number,
+  lastDay: number,
+): number[] {
+  const days: number[] = [];
+  let periodDay = anchorDay + Math.floor((firstDay - anchorDay) / stepDays) * stepDays;
+  for (; periodDay <= lastDay; periodDay += stepDays) {
+    for (const offset of offsets) {
+      const day = periodDay + offset;
+      if (day >= firstDay && day <= lastDay) days.push(day);
+    }
+  }
+  return days;
+}
+
+/** Returns the days of a weekly rule as offsets from the start of its week. */
+function listWeekOffsets(weekdayCodes: string[], weekStart: number, cache: RuleCache): number[] {
+  const ruleText = `FREQ=WEEKLY;WKST=${WEEKDAY_CODES[weekStart]};BYDAY=${weekdayCodes}`;
+  const firstDay = getWeekStartDay(SAMPLE_DAY, weekStart);
+  return iterateDays(ruleText, firstDay, firstDay + 6, cache).map((day) => day - firstDay);
+}
+
+/** Returns the months of `year` that BYMONTH allows and that overlap `firstDay` to `lastDay`. */
+function listMonths({ parts }: Rule, year: number, firstDay: number, lastDay: number): number[] {
+  return sortUnique(parts.BYMONTH ?? ALL_MONTHS).filter(
+    (month) => createDay(year, month, 1) <= lastDay && createDay(year, month + 1, 1) > firstDay,
   );
 }
 
-function mergeDays(dayLists: number[][]): number[] {
-  return dayLists.length > 1 ? sortUnique(dayLists.flat()) : (dayLists[0] ?? []);
+/** Returns the days that the rule's expanding part selects in `year`, at least for `months`. */
+function listYearDays(
+  { frequency, parts }: Rule,
+  year: number,
+  months: number[],
+  cache: RuleCache,
+): number[] {
+  if (months.length === 0) return [];
+  const iterateYear = (partText: string) =>
+    iterateDays(`FREQ=YEARLY;${partText}`, createDay(year, 1, 1), createDay(year, 12, 31), cache);
+
+  function listWeekdays(code: string): number[] {
+    const ordinal = parseInt(code, 10);
+    if (!ordinal) return iterateYear(`BYDAY=${code}`);
+
+    // With FREQ=MONTHLY or BYMONTH, 2TU is the second Tuesday of a month and not of the year.
+    const isPerMonth = frequency === 'MONTHLY' || parts.BYMONTH !== undefined;
+    const getScope = isPerMonth ? getMonthIndex : getYear;
+    // ical.js reads only one digit of an ordinal, so 20MO is found from 1MO, and -2FR from -1FR.
+    const sign = Math.sign(ordinal);
+    const shiftDays = (ordinal - sign) * 7;
+    return iterateYear(`${isPerMonth ? `BYMONTH=${months};` : ''}BYDAY=${sign}${code.slice(-2)}`)
+      .filter((day) => getScope(day + shiftDays) === getScope(day))
+      .map((day) => day + shiftDays);
+  }
+
+  function listMonthDays(monthDay: number): number[] {
+    return months
+      .filter((month) => Math.abs(monthDay) <= ICAL.Time.daysInMonth(month, year))
+      .map((month) =>
+        monthDay < 0 ? createDay(year, month + 1, 1) + monthDay : createDay(year, month, monthDay),
+      );
+  }
+
+  return sortUnique(
+    parts.BYDAY?.flatMap(listWeekdays) ??
+      (parts.BYYEARDAY && iterateYear(`BYYEARDAY=${parts.BYYEARDAY}`)) ??
+      parts.BYMONTHDAY?.flatMap(listMonthDays) ??
+      [],
+  );
 }
 
-function iterateDays(ruleText: string, firstDay: number, lastDay: number, cache: RuleCache) {
-  if (firstDay > lastDay) return [];
-
-  return cache(`${ruleText}/${firstDay}/${lastDay}`, () => {
+function iterateDays(
+  ruleText: string,
+  firstDay: number,
+  lastDay: number,
+  cache: RuleCache,
+): number[] {
+  return cache(`${ruleText}/${firstDay}`, () => {
     const recur = ICAL.Recur.fromString(ruleText);
     recur.until = createIcalDate(lastDay);
     const iterator = recur.iterator(createIcalDate(firstDay));
@@ -111,7 +166,7 @@ function iterateDays(ruleText: string, firstDay: number, lastDay: number, cache:
     for (let date = iterator.next(); date; date = iterator.next()) {
       days.push(createDay(date.year, date.month, date.day));
     }
-    return sortUnique(days);
+    return days;
   });
 }
 

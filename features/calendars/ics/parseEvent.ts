@@ -1,4 +1,4 @@
-import { createPropertyParser, getText, type Properties } from './parseProperties';
+import { getText, type Properties } from './parseProperties';
 import { parseRule, type Rule } from './parseRule';
 import {
   type DateValue,
@@ -7,7 +7,6 @@ import {
   parseDateValues,
   parseDuration,
 } from './parseValues';
-import { formatDate } from './wallTime';
 
 /** A start with its end or its duration: an event's own times, or one RDATE. */
 export type Period = { start: DateValue; end?: DateValue; duration?: Duration };
@@ -26,7 +25,9 @@ export type FeedEvent = Period & {
   excludedDates: DateValue[];
 };
 
-const parseEventProperties = createPropertyParser([
+export type Override = FeedEvent & { recurrenceId: DateValue };
+
+export const EVENT_PROPERTY_NAMES = [
   'UID',
   'SUMMARY',
   'LOCATION',
@@ -39,32 +40,10 @@ const parseEventProperties = createPropertyParser([
   'RRULE',
   'RDATE',
   'EXDATE',
-]);
-
-const UNFILTERED_PROPERTY_PATTERN = /\n(?:RRULE|RDATE|RECURRENCE-ID|DURATION)/i;
-const START_DATE_PATTERN = /\nDTSTART[^\n]*:(\d{8})/i;
-const END_DATE_PATTERN = /\nDTEND[^\n]*:(\d{8})/i;
-
-/**
- * Returns a check that spares most of a feed from parsing. It is false only for a single event
- * whose written dates lie outside the dates of the wall times `first` and `last`.
- */
-export function createEventFilter(first: number, last: number): (content: string) => boolean {
-  const firstDate = formatDate(first).replace(/-/g, '');
-  const lastDate = formatDate(last).replace(/-/g, '');
-
-  return function isCandidateEvent(content) {
-    const startDate = START_DATE_PATTERN.exec(content)?.[1];
-    if (!startDate || UNFILTERED_PROPERTY_PATTERN.test(content)) return true;
-    if (startDate >= firstDate) return startDate <= lastDate;
-    const endDate = END_DATE_PATTERN.exec(content)?.[1];
-    return !endDate || endDate >= firstDate;
-  };
-}
+];
 
 /** Returns undefined for an event that has no valid start. */
-export function parseEvent(content: string): FeedEvent | undefined {
-  const properties = parseEventProperties(content);
+export function parseEvent(properties: Properties): FeedEvent | undefined {
   const [recurrenceId] = parseDateValues(properties['recurrence-id']);
   const start = parseDateValues(properties.dtstart)[0] ?? recurrenceId;
   if (!start) return undefined;
@@ -85,6 +64,10 @@ export function parseEvent(content: string): FeedEvent | undefined {
     addedPeriods: parseAddedPeriods(properties),
     excludedDates: parseDateValues(properties.exdate),
   };
+}
+
+export function isOverride(event: FeedEvent): event is Override {
+  return event.recurrenceId !== undefined;
 }
 
 function parseAddedPeriods({ rdate = [] }: Properties): Period[] {

@@ -1,6 +1,10 @@
 import ICAL from 'ical.js';
 
+import { memoize } from './memoize';
+
 export type Property = {
+  /** In lower case. */
+  name: string;
   parameters: { tzid?: string; range?: string };
   /** The VALUE parameter in lower case, or the property's default type. */
   type: string;
@@ -32,21 +36,29 @@ const UNQUOTED_TZID_PATTERN = /;TZID=([^":;]*\d:\d\d[^":;]*)(?=[:;])/i;
 
 /** Returns a parser that reads the properties in `names` and skips malformed lines. */
 export function createPropertyParser(names: string[]): (content: string) => Properties {
-  const linePattern = new RegExp(`\\n(?:${names.join('|')})[;:][^\\n]*`, 'gi');
+  const linePattern = new RegExp(`\\n(?:${names.join('|')})[;:][^\\r\\n]*`, 'gi');
+  // Titles, locations and statuses repeat throughout a feed.
+  const parseRepeatedLine = memoize(parseLine);
 
   return function parseProperties(content) {
     const properties: Properties = {};
-    for (const match of content.match(linePattern) ?? []) {
-      const line = match.slice(1).replace(UNQUOTED_TZID_PATTERN, ';TZID="$1"');
-      try {
-        const [name, parameters, type, value] = ICAL.parse.property(line, DESIGN_SET);
-        (properties[name] ??= []).push({ parameters, type, value: value.trim() });
-      } catch {
-        continue;
-      }
+    for (const line of content.match(linePattern) ?? []) {
+      const property = parseRepeatedLine(line);
+      if (property) (properties[property.name] ??= []).push(property);
     }
     return properties;
   };
+}
+
+function parseLine(line: string): Property | undefined {
+  const hasSecondColon = line.indexOf(':') !== line.lastIndexOf(':');
+  const quotedLine = hasSecondColon ? line.replace(UNQUOTED_TZID_PATTERN, ';TZID="$1"') : line;
+  try {
+    const [name, parameters, type, value] = ICAL.parse.property(quotedLine.trim(), DESIGN_SET);
+    return { name, parameters, type, value: value.trim() };
+  } catch {
+    return undefined;
+  }
 }
 
 export function getText(properties: Properties, name: string): string {

@@ -5,8 +5,6 @@ export type Component = {
   /** The component's own unfolded content lines, each preceded by a line feed. */
   content: string;
   children: Component[];
-  /** The fraction of the feed that has been read when the component ends. */
-  progress: number;
 };
 
 const CHUNK_LENGTH = 100_000;
@@ -18,17 +16,19 @@ const BOUNDARY_PATTERN = new RegExp(
   `\\n(BEGIN|END) ?: ?(${['VCALENDAR', ...TOP_LEVEL_NAMES, ...NESTED_NAMES].join('|')}|X-[\\w-]+)`,
   'gi',
 );
+const INDENTED_EVENT_PATTERN = /\n[ \t]+BEGIN:VEVENT[\r\n]/;
 const HTML_PATTERN = /^(?:<\?xml[^>]*>\s*)?<(?:!doctype\s+html|html|head|body)\b/i;
 const HTML_FRAGMENT_PATTERN = /<(?:html|body|div|script|meta|title|h1|p|a)[\s>]/i;
 
-/** Returns the content lines of `text` unfolded, each preceded by one line feed. */
+/** Returns the content lines of `text` unfolded, each preceded by a line feed. */
 export function unfoldLines(text: string): string {
-  let lines = `\n${text}`.replace(/[\r\n]+/g, '\n');
-  if (/\n[ \t]+BEGIN:VEVENT\n/.test(lines)) {
+  let lines = `\n${text}`.replace(/\r(?!\n)/g, '\n');
+  if (INDENTED_EVENT_PATTERN.test(lines)) {
     // The feed was written from an indented template: this whitespace is not line folding.
     lines = lines.replace(/\n[ \t]+(?=[A-Z-]+[;:])/g, '\n');
   }
-  return lines.replace(/\n[ \t]/g, '');
+  // A fold may follow a blank line. An unbounded quantifier would be quadratic on many of them.
+  return lines.replace(/[\r\n]{1,6}[ \t]/g, '');
 }
 
 /** Drops what precedes the calendar, such as a byte order mark or a server's warning. */
@@ -58,16 +58,20 @@ function* splitIntoChunks(text: string): Generator<{ lines: string; progress: nu
 }
 
 /**
- * Yields each VCALENDAR header, event and zone in `text`, with their properties unparsed. A component
- * that lacks its END line ends where the next one begins.
+ * Yields the VCALENDAR headers, events and zones of `text` in batches, with their properties
+ * unparsed and the fraction of `text` that has been read. A component that lacks its END line
+ * ends where the next one begins.
  *
  * @throws FeedError when `text` is not a complete calendar.
  */
-export function* readComponents(text: string): Generator<Component> {
+export function* readComponents(
+  text: string,
+): Generator<{ components: Component[]; progress: number }> {
   let component: Component | undefined;
   let isComplete = false;
 
   for (const { lines, progress } of splitIntoChunks(extractCalendarText(text))) {
+    const components: Component[] = [];
     // After the leading text, `parts` repeats: keyword, name, content up to the next boundary.
     const parts = lines.split(BOUNDARY_PATTERN);
     for (let index = 1; index < parts.length; index += 3) {
@@ -76,15 +80,16 @@ export function* readComponents(text: string): Generator<Component> {
       const content = parts[index + 2] ?? '';
 
       if (name === 'VCALENDAR' || TOP_LEVEL_NAMES.includes(name)) {
-        if (component) yield component;
-        component = isBegin ? { name, content, children: [], progress } : undefined;
+        if (component) components.push(component);
+        component = isBegin ? { name, content, children: [] } : undefined;
         isComplete = !isBegin && name === 'VCALENDAR';
       } else if (isBegin) {
-        component?.children.push({ name, content, children: [], progress });
+        component?.children.push({ name, content, children: [] });
       } else if (component) {
         component.content += content;
       }
     }
+    yield { components, progress };
   }
   if (!isComplete) throw new FeedError('truncated');
 }

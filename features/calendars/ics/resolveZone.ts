@@ -11,6 +11,7 @@ import { MINUTE_MS } from './wallTime';
 
 const CLDR_DEFAULT_TERRITORY = '001';
 
+const ianaNames = new Set(moment.tz.names());
 const parseZoneProperties = createPropertyParser(['TZID', 'X-WR-TIMEZONE']);
 
 /** Falls back to the offsets of `Date` for a zone that is newer than the bundled rules. */
@@ -41,9 +42,10 @@ export function createZoneResolver(
 
   function findZone(tzid: string): TimeZone | undefined {
     const definition = definitionsByTzid.get(normalizeTzid(tzid));
+    const isIanaName = ianaNames.has(tzid);
     return (
+      (definition && !isIanaName ? parseZoneDefinition(definition, cache) : undefined) ??
       findIanaZone(tzid) ??
-      (definition && parseZoneDefinition(definition, cache)) ??
       findWindowsZone(tzid) ??
       findPrefixedZone(tzid) ??
       findCityZone(tzid) ??
@@ -70,13 +72,22 @@ function findIanaZone(name: string): TimeZone | undefined {
   // moment looks names up in a plain object, where "constructor" would match.
   const zone = name.toLowerCase() in Object.prototype ? null : moment.tz.zone(name);
   if (!zone) return undefined;
-  return { getOffset: (instant) => Math.round(-zone.utcOffset(instant) * MINUTE_MS) };
+
+  // Successive lookups are close in time, so the search starts from the previous result.
+  const { untils, offsets } = zone;
+  let index = 0;
+  function getOffset(instant: number): number {
+    while (instant >= (untils[index] ?? Infinity)) index++;
+    while (index > 0 && instant < (untils[index - 1] ?? -Infinity)) index--;
+    return Math.round(-(offsets[index] ?? 0) * MINUTE_MS);
+  }
+  return { getOffset };
 }
 
 /** Matches "Eastern Standard Time", and labels such as "(UTC-05:00) Eastern Time (US & Canada)". */
 function findWindowsZone(tzid: string): TimeZone | undefined {
   const name = normalizeTzid(tzid);
-  const region = name.replace(/\([^)]*\)|\b(?:standard|daylight|summer|time)\b/g, '').trim();
+  const region = name.replace(/\([^()]*\)|\b(?:standard|daylight|summer|time)\b/g, '').trim();
   const defaultMappings = windowsZoneData.supplemental.windowsZones.mapTimezones
     .map(({ mapZone }) => mapZone)
     .filter((mapping) => mapping._territory === CLDR_DEFAULT_TERRITORY);
@@ -99,9 +110,9 @@ function findCityZone(tzid: string): TimeZone | undefined {
   const cities = normalizeTzid(tzid)
     .split(/[,)]/)
     .map((city) => city.trim().replace(/ /g, '_'));
-  const name = moment.tz
-    .names()
-    .find((zoneName) => cities.includes(zoneName.toLowerCase().replace(/.*\//, '')));
+  const name = [...ianaNames].find((zoneName) =>
+    cities.includes(zoneName.toLowerCase().replace(/.*\//, '')),
+  );
   return name === undefined ? undefined : findIanaZone(name);
 }
 

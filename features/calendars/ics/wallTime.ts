@@ -4,6 +4,7 @@
  * - a wall time is a local date and time, encoded as the instant that it would be in UTC;
  * - a day is a local date, as the number of days since 1970-01-01.
  */
+import { memoize } from './memoize';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -24,6 +25,12 @@ export function getYear(day: number): number {
   return new Date(day * DAY_MS).getUTCFullYear();
 }
 
+/** Returns the number of months since the start of the year 0. */
+export function getMonthIndex(day: number): number {
+  const date = new Date(day * DAY_MS);
+  return date.getUTCFullYear() * 12 + date.getUTCMonth();
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(day: number): number {
   return computeModulo(day + 4, 7);
@@ -35,17 +42,31 @@ export function computeModulo(dividend: number, divisor: number): number {
 }
 
 export function createRange(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+  const values: number[] = [];
+  for (let value = first; value <= last; value++) values.push(value);
+  return values;
 }
 
 export function sortUnique(values: number[]): number[] {
   return values.length < 2 ? values : [...new Set(values)].sort((left, right) => left - right);
 }
 
+// Feeds write "forever" as 9999-12-31, which a zone's offset would push past four digits.
+const FIRST_FORMATTED_DAY = createDay(2, 1, 1);
+const LAST_FORMATTED_DAY = createDay(9999, 1, 1);
+
+// `toISOString` is slow without a JIT, and occurrences share most of their days and times.
+const formatDay = memoize((day: number) => {
+  const clampedDay = Math.min(Math.max(day, FIRST_FORMATTED_DAY), LAST_FORMATTED_DAY);
+  return new Date(clampedDay * DAY_MS).toISOString().slice(0, 10);
+});
+const formatTime = memoize((time: number) => `${new Date(time).toISOString().slice(10, 19)}Z`);
+
 export function formatDate(wallTime: number): string {
-  return new Date(wallTime).toISOString().slice(0, 10);
+  return formatDay(getDay(wallTime));
 }
 
 export function formatInstant(instant: number): string {
-  return `${new Date(instant).toISOString().slice(0, 19)}Z`;
+  const day = getDay(instant);
+  return formatDay(day) + formatTime(instant - day * DAY_MS);
 }
