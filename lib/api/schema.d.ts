@@ -477,6 +477,66 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/assists": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Get Allowance
+         * @description Returns this month's allowance, and uses none of it.
+         */
+        post: operations["get_allowance"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assists/checklist": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Draft Checklist
+         * @description Uses one assist on success. A repeated key returns the first draft, and uses none.
+         */
+        post: operations["draft_checklist"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/holidays": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Holidays
+         * @description Returns the holidays of the 365 days that start with `today`.
+         */
+        get: operations["list_holidays"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -510,6 +570,21 @@ export interface components {
                     [key: string]: unknown;
                 }[];
             };
+        };
+        /** Allowance */
+        Allowance: {
+            /** Used */
+            used: number;
+            /**
+             * Limit
+             * @description Null for an entitled user, who has no limit.
+             */
+            limit: number | null;
+            /**
+             * Resetson
+             * Format: date
+             */
+            resetsOn: string;
         };
         /**
          * BillingPeriod
@@ -580,6 +655,82 @@ export interface components {
              */
             createdAt: string;
         };
+        /** ChecklistItemRow */
+        ChecklistItemRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Checklistid
+             * Format: uuid
+             */
+            checklistId: string;
+            /** Text */
+            text: string;
+            /** Position */
+            position: number;
+            /** Assigneeid */
+            assigneeId: string | null;
+            /** Dueat */
+            dueAt: string | null;
+            /** Snoozeduntil */
+            snoozedUntil: string | null;
+            /** Done */
+            done: boolean;
+            /** Doneat */
+            doneAt: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** ChecklistRow */
+        ChecklistRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Title */
+            title: string;
+            /** Eventid */
+            eventId: string | null;
+            /** Holidaykey */
+            holidayKey: string | null;
+            /** Startdate */
+            startDate: string | null;
+            /** Enddate */
+            endDate: string | null;
+            source: components["schemas"]["ChecklistSource"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * ChecklistSource
+         * @enum {string}
+         */
+        ChecklistSource: "ai" | "template" | "manual";
         /** CircleMemberRow */
         CircleMemberRow: {
             /**
@@ -683,6 +834,64 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["NewSourceFields"];
+        };
+        /** CreateChecklistItemMutation */
+        CreateChecklistItemMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "checklistItem";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["NewChecklistItem"];
+        };
+        /** CreateChecklistMutation */
+        CreateChecklistMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "checklist";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["NewChecklist"];
         };
         /** CreateCircleMemberMutation */
         CreateCircleMemberMutation: {
@@ -924,6 +1133,64 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["EmptyValues"];
         };
+        /** DeleteChecklistItemMutation */
+        DeleteChecklistItemMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "checklistItem";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** DeleteChecklistMutation */
+        DeleteChecklistMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "checklist";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
         /** DeleteCircleMemberMutation */
         DeleteCircleMemberMutation: {
             /**
@@ -1098,6 +1365,45 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["EmptyValues"];
         };
+        /** DraftItem */
+        DraftItem: {
+            /** Text */
+            text: string;
+            /** Daysbefore */
+            daysBefore: number;
+        };
+        /** DraftReply */
+        DraftReply: {
+            source: components["schemas"]["ChecklistSource"];
+            /** Items */
+            items: components["schemas"]["DraftItem"][];
+            allowance: components["schemas"]["Allowance"];
+        };
+        /**
+         * DraftRequest
+         * @description Everything that a generator learns about the occasion.
+         */
+        DraftRequest: {
+            /** Startdate */
+            startDate?: string | null;
+            /**
+             * Enddate
+             * @description Inclusive.
+             */
+            endDate?: string | null;
+            /** Title */
+            title: string;
+            /**
+             * Location
+             * @default
+             */
+            location?: string;
+            /**
+             * Note
+             * @default
+             */
+            note?: string;
+        };
         /**
          * EmailCodeReply
          * @description The provider does not vouch for `email`, so a code was sent to it.
@@ -1203,6 +1509,18 @@ export interface components {
              * Format: uuid
              */
             sourceId: string;
+        };
+        /** Holiday */
+        Holiday: {
+            /** Key */
+            key: string;
+            /** Name */
+            name: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
         };
         /** ImportConfirmation */
         ImportConfirmation: {
@@ -1420,7 +1738,46 @@ export interface components {
         /** MutationsRequest */
         MutationsRequest: {
             /** Mutations */
-            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["UpdateReceivedInviteMutation"] | components["schemas"]["UpdateCircleMutation"] | components["schemas"]["CreateCircleMemberMutation"] | components["schemas"]["UpdateCircleMemberMutation"] | components["schemas"]["DeleteCircleMemberMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
+            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["UpdateReceivedInviteMutation"] | components["schemas"]["UpdateCircleMutation"] | components["schemas"]["CreateCircleMemberMutation"] | components["schemas"]["UpdateCircleMemberMutation"] | components["schemas"]["DeleteCircleMemberMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateChecklistMutation"] | components["schemas"]["UpdateChecklistMutation"] | components["schemas"]["DeleteChecklistMutation"] | components["schemas"]["CreateChecklistItemMutation"] | components["schemas"]["UpdateChecklistItemMutation"] | components["schemas"]["DeleteChecklistItemMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
+        };
+        /** NewChecklist */
+        NewChecklist: {
+            /** Startdate */
+            startDate?: string | null;
+            /**
+             * Enddate
+             * @description Inclusive.
+             */
+            endDate?: string | null;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /** Title */
+            title: string;
+            /** Eventid */
+            eventId?: string | null;
+            /** Holidaykey */
+            holidayKey?: string | null;
+            /** @default manual */
+            source?: components["schemas"]["ChecklistSource"];
+        };
+        /** NewChecklistItem */
+        NewChecklistItem: {
+            /**
+             * Checklistid
+             * Format: uuid
+             */
+            checklistId: string;
+            /** Text */
+            text: string;
+            /** Position */
+            position: number;
+            /** Assigneeid */
+            assigneeId?: string | null;
+            /** Dueat */
+            dueAt?: string | null;
         };
         /** NewEventFields */
         NewEventFields: {
@@ -1571,6 +1928,29 @@ export interface components {
              * Format: date-time
              */
             expiresAt: string;
+        };
+        /** PartialChecklistFields */
+        PartialChecklistFields: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId?: string;
+            /** Title */
+            title?: string;
+        };
+        /** PartialChecklistItemFields */
+        PartialChecklistItemFields: {
+            /** Text */
+            text?: string;
+            /** Assigneeid */
+            assigneeId?: string | null;
+            /** Dueat */
+            dueAt?: string | null;
+            /** Snoozeduntil */
+            snoozedUntil?: string | null;
+            /** Done */
+            done?: boolean;
         };
         /** PartialCircleFields */
         PartialCircleFields: {
@@ -2008,6 +2388,10 @@ export interface components {
             event?: components["schemas"]["EventRow"][];
             /** Task */
             task?: components["schemas"]["TaskRow"][];
+            /** Checklist */
+            checklist?: components["schemas"]["ChecklistRow"][];
+            /** Checklistitem */
+            checklistItem?: components["schemas"]["ChecklistItemRow"][];
             /** Medicationrefill */
             medicationRefill?: components["schemas"]["MedicationRefillRow"][];
         };
@@ -2186,6 +2570,64 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["PartialEditableSourceFields"];
+        };
+        /** UpdateChecklistItemMutation */
+        UpdateChecklistItemMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "checklistItem";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialChecklistItemFields"];
+        };
+        /** UpdateChecklistMutation */
+        UpdateChecklistMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "checklist";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialChecklistFields"];
         };
         /** UpdateCircleMemberMutation */
         UpdateCircleMemberMutation: {
@@ -3241,6 +3683,103 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_allowance: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Allowance"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    draft_checklist: {
+        parameters: {
+            query?: never;
+            header: {
+                "Idempotency-Key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DraftRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DraftReply"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_holidays: {
+        parameters: {
+            query: {
+                /** @description ISO 3166-1 alpha-2. */
+                region: string;
+                today: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Holiday"][];
+                };
             };
             /** @description Refused */
             "4XX": {

@@ -206,6 +206,52 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "charged_draft",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("draft", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_charged_draft_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", "user_id", name=op.f("pk_charged_draft")),
+    )
+    op.create_index(
+        op.f("ix_charged_draft_created_at"), "charged_draft", ["created_at"], unique=False
+    )
+    op.create_table(
+        "checklist",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("holiday_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "ai", "template", "manual", name="checklistsource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_checklist_scope_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist")),
+    )
+    op.create_index(
+        op.f("ix_checklist_scope_id_version"), "checklist", ["scope_id", "version"], unique=False
+    )
+    op.create_table(
         "circle",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -691,6 +737,46 @@ def upgrade() -> None:
     op.create_index(op.f("ix_absent_event_end_date"), "absent_event", ["end_date"], unique=False)
     op.create_index(op.f("ix_absent_event_source_id"), "absent_event", ["source_id"], unique=False)
     op.create_table(
+        "checklist_item",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("checklist_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("snoozed_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("done_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["checklist_id"],
+            ["checklist.id"],
+            name=op.f("fk_checklist_item_checklist_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_checklist_item_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_item")),
+    )
+    op.create_index(
+        op.f("ix_checklist_item_checklist_id"), "checklist_item", ["checklist_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_checklist_item_scope_id_version"),
+        "checklist_item",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "event",
         sa.Column("series_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("original_start", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -785,6 +871,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_event_end_date"), table_name="event")
     op.drop_index(op.f("ix_event_end_at"), table_name="event")
     op.drop_table("event")
+    op.drop_index(op.f("ix_checklist_item_scope_id_version"), table_name="checklist_item")
+    op.drop_index(op.f("ix_checklist_item_checklist_id"), table_name="checklist_item")
+    op.drop_table("checklist_item")
     op.drop_index(op.f("ix_absent_event_source_id"), table_name="absent_event")
     op.drop_index(op.f("ix_absent_event_end_date"), table_name="absent_event")
     op.drop_index(op.f("ix_absent_event_end_at"), table_name="absent_event")
@@ -833,6 +922,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_circle_scope_id_version"), table_name="circle")
     op.drop_index(op.f("ix_circle_owner_id"), table_name="circle")
     op.drop_table("circle")
+    op.drop_index(op.f("ix_checklist_scope_id_version"), table_name="checklist")
+    op.drop_table("checklist")
+    op.drop_index(op.f("ix_charged_draft_created_at"), table_name="charged_draft")
+    op.drop_table("charged_draft")
     op.drop_index(op.f("ix_care_shuttle_scope_id_version"), table_name="care_shuttle")
     op.drop_table("care_shuttle")
     op.drop_index(op.f("ix_calendar_source_scope_id_version"), table_name="calendar_source")
