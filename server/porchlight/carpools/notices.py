@@ -1,0 +1,169 @@
+"""Delivers notices: one notification and one email per recipient, kind and series."""
+
+from collections import defaultdict
+from collections.abc import Callable, Collection, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, delete, select
+
+from porchlight.carpools.audience import DRIVER_NEEDED_KINDS, is_notice_true
+from porchlight.carpools.emails import compose_ride_email
+from porchlight.carpools.leg_state import NoticeKind
+from porchlight.carpools.models import Leg, PostponedNotice, Ride
+from porchlight.carpools.nudge_plan import get_leg_target, is_planned_ahead
+from porchlight.carpools.roster import Recipient, Roster
+from porchlight.carpools.wording import compose_nudge_wording
+from porchlight.core.email_outbox import QueuedEmail, queue_email
+from porchlight.nudges.models import Nudge, TargetType
+from porchlight.nudges.planner import NOTICE_ATTEMPT, send_notice
+from porchlight.sync.transaction import Transaction
+
+KINDS_WITHOUT_EMAIL = {NoticeKind.CLAIMED, NoticeKind.CLAIM_REFUSED, NoticeKind.RIDERS_CHANGED}
+KINDS_REPLACED_BY_MOVE = {NoticeKind.MOVED, NoticeKind.REOPENED, NoticeKind.CONFIRMED}
+
+_PRECEDENCE_CHAINS = (
+    DRIVER_NEEDED_KINDS,
+    (NoticeKind.REOPENED, NoticeKind.MOVED),
+    (NoticeKind.CONFIRMED, NoticeKind.CLAIMED),
+)
+"""Within a chain, a notice makes the later ones redundant for the same person and leg."""
+
+
+@dataclass(frozen=True)
+class Notice:
+    kind: NoticeKind
+    ride: Ride
+    person_id: UUID
+    deadline: datetime
+    """The next departure that the recipient may act on: the old one, if it was earlier."""
+
+
+def deliver_notices(
+    transaction: Transaction, notices: Sequence[Notice], get_roster: Callable[[UUID], Roster]
+) -> None:
+    groups: defaultdict[tuple[UUID, NoticeKind, UUID, UUID], list[Notice]] = defaultdict(list)
+    for notice in sorted(_select_notices(notices), key=lambda each: each.ride.leg.depart_at):
+        carpool = notice.ride.carpool
+        key = (notice.person_id, notice.kind, carpool.scope_id, carpool.get_group_id())
+        groups[key].append(notice)
+    for (person_id, _, circle_id, _), group in groups.items():
+        roster = get_roster(circle_id)
+        if recipient := roster.find_recipient(person_id, group[0].ride.carpool):
+            _deliver_group(transaction, group, roster, recipient)
+
+
+def withdraw_false_notices(
+    transaction: Transaction, legs: Mapping[UUID, Leg], moved_leg_ids: Collection[UUID]
+) -> None:
+    """Withdraws each postponed notice that the changes to `legs` made false for all its legs."""
+
+    def is_true(kind: NoticeKind, leg_id: UUID) -> bool:
+        if leg_id in moved_leg_ids and kind in KINDS_REPLACED_BY_MOVE:
+            return False
+        # A former driver must learn that they lost the leg, whoever drives it by then.
+        if kind is NoticeKind.REOPENED or leg_id not in legs:
+            return True
+        return is_notice_true(kind, legs[leg_id])
+
+    circle_ids = {leg.scope_id for leg in legs.values()}
+    for notice in _list_postponed(transaction, col(PostponedNotice.scope_id).in_(circle_ids)):
+        notice.leg_ids = [leg_id for leg_id in notice.leg_ids if is_true(notice.kind, leg_id)]
+        if not notice.leg_ids:
+            _withdraw_notice(transaction, notice)
+
+
+def withdraw_person_notices(transaction: Transaction, circle_id: UUID, person_id: UUID) -> None:
+    for notice in _list_postponed(
+        transaction,
+        col(PostponedNotice.scope_id) == circle_id,
+        col(PostponedNotice.person_id) == person_id,
+    ):
+        _withdraw_notice(transaction, notice)
+
+
+def _select_notices(notices: Sequence[Notice]) -> list[Notice]:
+    """Drops duplicates, redundant notices, and those that a later change made false."""
+    unique_notices = {
+        (notice.person_id, notice.ride.leg.id, notice.kind): notice
+        for notice in notices
+        if is_notice_true(notice.kind, notice.ride.leg)
+    }
+    return [
+        notice
+        for (person_id, leg_id, kind), notice in unique_notices.items()
+        if not any(
+            (person_id, leg_id, preceding_kind) in unique_notices
+            for chain in _PRECEDENCE_CHAINS
+            if kind in chain
+            for preceding_kind in chain[: chain.index(kind)]
+        )
+    ]
+
+
+def _deliver_group(
+    transaction: Transaction, group: Sequence[Notice], roster: Roster, recipient: Recipient
+) -> None:
+    kind, rides = group[0].kind, [notice.ride for notice in group]
+    quiet_end = recipient.quiet_hours.postpone_instant(transaction.now)
+    deadlines = [notice.deadline for notice in group]
+    expires_at = max(*deadlines, *(ride.leg.depart_at for ride in rides))
+    notice_id = uuid4()
+
+    unplanned_rides = [ride for ride in rides if not is_planned_ahead(kind, ride.leg)]
+    target = get_leg_target((unplanned_rides or rides)[0].leg)
+    if recipient.user and unplanned_rides:
+        wording = compose_nudge_wording(kind, unplanned_rides, roster, recipient, quiet_end)
+        send_notice(transaction, target, kind, recipient.user, wording, expires_at)
+
+    if recipient.email and kind not in KINDS_WITHOUT_EMAIL:
+        context = transaction.context
+        email = compose_ride_email(context.settings, recipient.email, kind, rides, roster, recipient)
+        notice_id = email.id
+        queue_email(
+            context,
+            transaction.session,
+            email,
+            send_at=quiet_end if quiet_end < min(deadlines) else transaction.now,
+            expires_at=expires_at,
+            person_id=recipient.person_id,
+            scope_id=target.scope_id,
+        )
+
+    if quiet_end > transaction.now:
+        transaction.session.add(
+            PostponedNotice(
+                id=notice_id,
+                scope_id=target.scope_id,
+                person_id=recipient.person_id,
+                kind=kind,
+                target_id=target.id,
+                leg_ids=[ride.leg.id for ride in rides],
+                send_at=quiet_end,
+            )
+        )
+
+
+def _list_postponed(
+    transaction: Transaction, *conditions: ColumnElement[bool]
+) -> Sequence[PostponedNotice]:
+    is_waiting = PostponedNotice.send_at > transaction.now
+    return transaction.session.exec(select(PostponedNotice).where(is_waiting, *conditions)).all()
+
+
+def _withdraw_notice(transaction: Transaction, notice: PostponedNotice) -> None:
+    session = transaction.session
+    session.exec(delete(QueuedEmail).where(col(QueuedEmail.id) == notice.id))
+    waiting_nudges = select(Nudge).where(
+        Nudge.target_type == TargetType.LEG,
+        Nudge.target_id == notice.target_id,
+        Nudge.recipient_id == notice.person_id,
+        Nudge.kind == notice.kind,
+        Nudge.attempt == NOTICE_ATTEMPT,
+        Nudge.fire_at > transaction.now,
+    )
+    for nudge in session.exec(waiting_nudges).all():
+        session.delete(nudge)
+    session.delete(notice)
