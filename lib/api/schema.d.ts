@@ -537,6 +537,158 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/legs/{leg_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /**
+         * Answer Leg
+         * @description Claims, releases or declines a leg, or retracts a decline. The first claim wins.
+         */
+        patch: operations["answer_leg"];
+        trace?: never;
+    };
+    "/legs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /**
+         * Answer Legs
+         * @description Gives one answer to several legs. It is refused only if it applies to none of them.
+         */
+        patch: operations["answer_legs"];
+        trace?: never;
+    };
+    "/legs/{leg_id}/riders/{person_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set Leg Rider */
+        put: operations["set_leg_rider"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/legs/{leg_id}/nudges": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Nudge Candidate */
+        post: operations["nudge_candidate"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/carpool-series/{series_id}/share-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Share Out Series
+         * @description Asks each driver once for all of their legs. The caller's own legs are claimed.
+         */
+        post: operations["share_out_series"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guest-links": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Guest Link
+         * @description Returns the same link until it is revoked.
+         */
+        post: operations["create_guest_link"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guest-links/{link_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Revoke Guest Link */
+        delete: operations["revoke_guest_link"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/ride-feed": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Ride Feed
+         * @description Returns the same URL until it is revoked.
+         */
+        post: operations["create_ride_feed"];
+        /** Revoke Ride Feed */
+        delete: operations["revoke_ride_feed"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -585,6 +737,21 @@ export interface components {
              * Format: date
              */
             resetsOn: string;
+        };
+        /** AnswerLegRequest */
+        AnswerLegRequest: {
+            action: components["schemas"]["LegAction"];
+            /**
+             * Departat
+             * @description The departure that the user saw. A claim must match it.
+             */
+            departAt?: string | null;
+        };
+        /** AnswerLegsRequest */
+        AnswerLegsRequest: {
+            action: components["schemas"]["LegAction"];
+            /** Legs */
+            legs: components["schemas"]["SeenLeg"][];
         };
         /**
          * BillingPeriod
@@ -654,6 +821,101 @@ export interface components {
              * Format: date-time
              */
             createdAt: string;
+        };
+        /**
+         * CarpoolDirection
+         * @enum {string}
+         */
+        CarpoolDirection: "to" | "from" | "both";
+        /**
+         * CarpoolKind
+         * @enum {string}
+         */
+        CarpoolKind: "carpool" | "shuttle";
+        /** CarpoolRow */
+        CarpoolRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            kind: components["schemas"]["CarpoolKind"];
+            /**
+             * Organizerid
+             * Format: uuid
+             */
+            organizerId: string;
+            /** Seriesid */
+            seriesId: string | null;
+            /** Eventid */
+            eventId: string | null;
+            /** Title */
+            title: string;
+            /**
+             * Startat
+             * Format: date-time
+             */
+            startAt: string;
+            /**
+             * Endat
+             * Format: date-time
+             */
+            endAt: string;
+            /** Allday */
+            allDay: boolean;
+            /** Location */
+            location: string | null;
+            /** Timezone */
+            timeZone: string;
+            direction: components["schemas"]["CarpoolDirection"];
+            /** Riderids */
+            riderIds: string[];
+            /** Candidateids */
+            candidateIds: string[];
+            /** Iscancelled */
+            isCancelled: boolean;
+            /** Iseventcancelled */
+            isEventCancelled: boolean;
+        };
+        /** CarpoolSeriesRow */
+        CarpoolSeriesRow: {
+            direction: components["schemas"]["CarpoolDirection"];
+            /** Riderids */
+            riderIds: string[];
+            /** Candidateids */
+            candidateIds: string[];
+            /** Tooffsetminutes */
+            toOffsetMinutes: number;
+            /** Fromoffsetminutes */
+            fromOffsetMinutes: number;
+            /** Topickuptext */
+            toPickupText: string;
+            /** Frompickuptext */
+            fromPickupText: string;
+            /** Endsat */
+            endsAt: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Organizerid
+             * Format: uuid
+             */
+            organizerId: string;
+            /** Title */
+            title: string;
         };
         /** ChecklistItemRow */
         ChecklistItemRow: {
@@ -835,6 +1097,35 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["NewSourceFields"];
         };
+        /** CreateCarpoolMutation */
+        CreateCarpoolMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "carpool";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["NewCarpool"];
+        };
         /** CreateChecklistItemMutation */
         CreateChecklistItemMutation: {
             /**
@@ -967,6 +1258,19 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["NewEventFields"];
+        };
+        /** CreateGuestLinkRequest */
+        CreateGuestLinkRequest: {
+            /**
+             * Carpoolid
+             * Format: uuid
+             */
+            carpoolId: string;
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId: string;
         };
         /** CreateHiddenSourceMutation */
         CreateHiddenSourceMutation: {
@@ -1116,6 +1420,64 @@ export interface components {
              * @constant
              */
             entity: "calendarSource";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** DeleteCarpoolMutation */
+        DeleteCarpoolMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "carpool";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** DeleteCarpoolSeriesMutation */
+        DeleteCarpoolSeriesMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "carpoolSeries";
             /**
              * Action
              * @constant
@@ -1476,6 +1838,47 @@ export interface components {
             /** Subject */
             subject: string;
         };
+        /** GuestLinkReply */
+        GuestLinkReply: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Url */
+            url: string;
+        };
+        /** GuestLinkRow */
+        GuestLinkRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Groupid
+             * Format: uuid
+             * @description The id of a series, or of a carpool without one.
+             */
+            groupId: string;
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId: string;
+            /** Hasemail */
+            hasEmail: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
         /** HealthReply */
         HealthReply: {
             /**
@@ -1635,6 +2038,90 @@ export interface components {
             /** Revokedat */
             revokedAt: string | null;
         };
+        /**
+         * LegAction
+         * @enum {string}
+         */
+        LegAction: "claim" | "release" | "decline" | "retract";
+        /** LegAssignment */
+        LegAssignment: {
+            /**
+             * Legid
+             * Format: uuid
+             */
+            legId: string;
+            /**
+             * Driverid
+             * Format: uuid
+             */
+            driverId: string;
+        };
+        /**
+         * LegDirection
+         * @enum {string}
+         */
+        LegDirection: "to" | "from";
+        /**
+         * LegResponse
+         * @enum {string}
+         */
+        LegResponse: "unanswered" | "accepted" | "declined";
+        /** LegRow */
+        LegRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Carpoolid
+             * Format: uuid
+             */
+            carpoolId: string;
+            direction: components["schemas"]["LegDirection"];
+            /**
+             * Departat
+             * Format: date-time
+             */
+            departAt: string;
+            /** Pickuptext */
+            pickupText: string;
+            /** Riderids */
+            riderIds: string[];
+            status: components["schemas"]["LegStatus"];
+            /** Driverid */
+            driverId: string | null;
+            /** Confirmedat */
+            confirmedAt: string | null;
+            /** Candidateids */
+            candidateIds: string[];
+            /**
+             * Responses
+             * @description By person id.
+             */
+            responses: {
+                [key: string]: components["schemas"]["LegResponse"];
+            };
+            /** Requesteddriverid */
+            requestedDriverId: string | null;
+            /**
+             * Nudgetimes
+             * @description By person id.
+             */
+            nudgeTimes: {
+                [key: string]: string;
+            };
+        };
+        /**
+         * LegStatus
+         * @enum {string}
+         */
+        LegStatus: "open" | "claimed" | "confirmed" | "declined" | "done" | "cancelled";
         /** MedicationRefillRow */
         MedicationRefillRow: {
             /**
@@ -1738,7 +2225,31 @@ export interface components {
         /** MutationsRequest */
         MutationsRequest: {
             /** Mutations */
-            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["UpdateReceivedInviteMutation"] | components["schemas"]["UpdateCircleMutation"] | components["schemas"]["CreateCircleMemberMutation"] | components["schemas"]["UpdateCircleMemberMutation"] | components["schemas"]["DeleteCircleMemberMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateChecklistMutation"] | components["schemas"]["UpdateChecklistMutation"] | components["schemas"]["DeleteChecklistMutation"] | components["schemas"]["CreateChecklistItemMutation"] | components["schemas"]["UpdateChecklistItemMutation"] | components["schemas"]["DeleteChecklistItemMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
+            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["UpdateReceivedInviteMutation"] | components["schemas"]["UpdateCircleMutation"] | components["schemas"]["CreateCircleMemberMutation"] | components["schemas"]["UpdateCircleMemberMutation"] | components["schemas"]["DeleteCircleMemberMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateChecklistMutation"] | components["schemas"]["UpdateChecklistMutation"] | components["schemas"]["DeleteChecklistMutation"] | components["schemas"]["CreateChecklistItemMutation"] | components["schemas"]["UpdateChecklistItemMutation"] | components["schemas"]["DeleteChecklistItemMutation"] | components["schemas"]["CreateCarpoolMutation"] | components["schemas"]["UpdateCarpoolMutation"] | components["schemas"]["DeleteCarpoolMutation"] | components["schemas"]["UpdateLegMutation"] | components["schemas"]["UpdateCarpoolSeriesMutation"] | components["schemas"]["DeleteCarpoolSeriesMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
+        };
+        /** NewCarpool */
+        NewCarpool: {
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Eventid
+             * Format: uuid
+             */
+            eventId: string;
+            /**
+             * Seriesid
+             * @description A new id, to cover the later occurrences too.
+             */
+            seriesId: string | null;
+            /** Riderids */
+            riderIds: string[];
+            /** Candidateids */
+            candidateIds: string[];
+            /** Legs */
+            legs: components["schemas"]["NewLeg"][];
         };
         /** NewChecklist */
         NewChecklist: {
@@ -1807,6 +2318,22 @@ export interface components {
             /** Originalstart */
             originalStart?: string | null;
         };
+        /** NewLeg */
+        NewLeg: {
+            /**
+             * Departat
+             * Format: date-time
+             */
+            departAt: string;
+            /** Pickuptext */
+            pickupText: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            direction: components["schemas"]["LegDirection"];
+        };
         /** NewSourceFields */
         NewSourceFields: {
             /**
@@ -1830,6 +2357,14 @@ export interface components {
          * @enum {string}
          */
         NudgeActions: "none" | "done_or_snooze" | "drive";
+        /** NudgeCandidateRequest */
+        NudgeCandidateRequest: {
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId: string;
+        };
         /** NudgeRow */
         NudgeRow: {
             /**
@@ -1929,6 +2464,16 @@ export interface components {
              */
             expiresAt: string;
         };
+        /** PartialCarpoolFields */
+        PartialCarpoolFields: {
+            direction?: components["schemas"]["CarpoolDirection"];
+            /** Riderids */
+            riderIds?: string[];
+            /** Candidateids */
+            candidateIds?: string[];
+            /** Iscancelled */
+            isCancelled?: boolean;
+        };
         /** PartialChecklistFields */
         PartialChecklistFields: {
             /**
@@ -2027,6 +2572,16 @@ export interface components {
             /** Personids */
             personIds?: string[] | null;
         };
+        /** PartialLegFields */
+        PartialLegFields: {
+            /**
+             * Departat
+             * Format: date-time
+             */
+            departAt?: string;
+            /** Pickuptext */
+            pickupText?: string;
+        };
         /** PartialProfileFields */
         PartialProfileFields: {
             /** Displayname */
@@ -2082,6 +2637,24 @@ export interface components {
             orderedAt?: string | null;
             /** Snoozeduntil */
             snoozedUntil?: string | null;
+        };
+        /** PartialSeriesFields */
+        PartialSeriesFields: {
+            direction?: components["schemas"]["CarpoolDirection"];
+            /** Riderids */
+            riderIds?: string[];
+            /** Candidateids */
+            candidateIds?: string[];
+            /** Tooffsetminutes */
+            toOffsetMinutes?: number;
+            /** Fromoffsetminutes */
+            fromOffsetMinutes?: number;
+            /** Topickuptext */
+            toPickupText?: string;
+            /** Frompickuptext */
+            fromPickupText?: string;
+            /** Endsat */
+            endsAt?: string | null;
         };
         /** PartialTaskFields */
         PartialTaskFields: {
@@ -2251,6 +2824,39 @@ export interface components {
          * @enum {string}
          */
         RepeatBasis: "completion" | "schedule";
+        /** RideFeedReply */
+        RideFeedReply: {
+            /** Url */
+            url: string;
+        };
+        /** RideFeedRow */
+        RideFeedRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** SeenLeg */
+        SeenLeg: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Departat */
+            departAt?: string | null;
+        };
         /** SessionReply */
         SessionReply: {
             /** Token */
@@ -2260,6 +2866,16 @@ export interface components {
              * Format: uuid
              */
             userId: string;
+        };
+        /** SetRiderRequest */
+        SetRiderRequest: {
+            /** Isriding */
+            isRiding: boolean;
+        };
+        /** ShareOutRequest */
+        ShareOutRequest: {
+            /** Assignments */
+            assignments: components["schemas"]["LegAssignment"][];
         };
         /** SignInEmailRequest */
         SignInEmailRequest: {
@@ -2392,6 +3008,16 @@ export interface components {
             checklist?: components["schemas"]["ChecklistRow"][];
             /** Checklistitem */
             checklistItem?: components["schemas"]["ChecklistItemRow"][];
+            /** Carpool */
+            carpool?: components["schemas"]["CarpoolRow"][];
+            /** Leg */
+            leg?: components["schemas"]["LegRow"][];
+            /** Carpoolseries */
+            carpoolSeries?: components["schemas"]["CarpoolSeriesRow"][];
+            /** Guestlink */
+            guestLink?: components["schemas"]["GuestLinkRow"][];
+            /** Ridefeed */
+            rideFeed?: components["schemas"]["RideFeedRow"][];
             /** Medicationrefill */
             medicationRefill?: components["schemas"]["MedicationRefillRow"][];
         };
@@ -2571,6 +3197,64 @@ export interface components {
             editedAt: string;
             values: components["schemas"]["PartialEditableSourceFields"];
         };
+        /** UpdateCarpoolMutation */
+        UpdateCarpoolMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "carpool";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialCarpoolFields"];
+        };
+        /** UpdateCarpoolSeriesMutation */
+        UpdateCarpoolSeriesMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "carpoolSeries";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialSeriesFields"];
+        };
         /** UpdateChecklistItemMutation */
         UpdateChecklistItemMutation: {
             /**
@@ -2715,6 +3399,35 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["PartialEventFields"];
+        };
+        /** UpdateLegMutation */
+        UpdateLegMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "leg";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialLegFields"];
         };
         /** UpdateMedicationRefillMutation */
         UpdateMedicationRefillMutation: {
@@ -3780,6 +4493,298 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["Holiday"][];
                 };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    answer_leg: {
+        parameters: {
+            query?: never;
+            header: {
+                "Idempotency-Key": string;
+            };
+            path: {
+                leg_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AnswerLegRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    answer_legs: {
+        parameters: {
+            query?: never;
+            header: {
+                "Idempotency-Key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AnswerLegsRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    set_leg_rider: {
+        parameters: {
+            query?: never;
+            header: {
+                "Idempotency-Key": string;
+            };
+            path: {
+                leg_id: string;
+                person_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SetRiderRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    nudge_candidate: {
+        parameters: {
+            query?: never;
+            header: {
+                "Idempotency-Key": string;
+            };
+            path: {
+                leg_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NudgeCandidateRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    share_out_series: {
+        parameters: {
+            query?: never;
+            header: {
+                "Idempotency-Key": string;
+            };
+            path: {
+                series_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ShareOutRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_guest_link: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CreateGuestLinkRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuestLinkReply"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    revoke_guest_link: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                link_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_ride_feed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RideFeedReply"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    revoke_ride_feed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Refused */
             "4XX": {

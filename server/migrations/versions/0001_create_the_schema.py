@@ -206,6 +206,50 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "carpool_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("series_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("all_day", sa.Boolean(), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("excluded_event_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("to", "from", "both", name="carpooldirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("rider_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("candidate_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("to_offset_minutes", sa.Integer(), nullable=False),
+        sa.Column("from_offset_minutes", sa.Integer(), nullable=False),
+        sa.Column("to_pickup_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("from_pickup_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_carpool_series_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_carpool_series")),
+    )
+    op.create_index(
+        op.f("ix_carpool_series_scope_id_version"),
+        "carpool_series",
+        ["scope_id", "version"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_carpool_series_source_id"), "carpool_series", ["source_id"], unique=False
+    )
+    op.create_table(
         "charged_draft",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -329,6 +373,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_circle_member_user_id"), "circle_member", ["user_id"], unique=False)
+    op.create_table(
+        "guest_link",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("has_email", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_guest_link_scope_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guest_link")),
+        sa.UniqueConstraint("group_id", "person_id", name=op.f("uq_guest_link_group_id_person_id")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_guest_link_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_guest_link_scope_id_version"), "guest_link", ["scope_id", "version"], unique=False
+    )
     op.create_table(
         "hidden_source",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -505,6 +572,66 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "postponed_ride_notice",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "requested",
+                "assigned",
+                "assignment_declined",
+                "nudged",
+                "claimed",
+                "claim_refused",
+                "confirmed",
+                "released",
+                "unclaimed",
+                "escalated",
+                "all_declined",
+                "moved",
+                "reopened",
+                "riders_changed",
+                "cancelled",
+                "restored",
+                "reminder",
+                name="noticekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("leg_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("send_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("deadline", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["sync_scope.id"],
+            name=op.f("fk_postponed_ride_notice_scope_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_postponed_ride_notice")),
+    )
+    op.create_index(
+        op.f("ix_postponed_ride_notice_person_id"),
+        "postponed_ride_notice",
+        ["person_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_postponed_ride_notice_scope_id"),
+        "postponed_ride_notice",
+        ["scope_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_postponed_ride_notice_send_at"), "postponed_ride_notice", ["send_at"], unique=False
+    )
+    op.create_table(
         "received_invite",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -546,6 +673,24 @@ def upgrade() -> None:
         "received_invite",
         ["scope_id", "version"],
         unique=False,
+    )
+    op.create_table(
+        "ride_feed",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_ride_feed_scope_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ride_feed")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_ride_feed_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_ride_feed_scope_id_version"), "ride_feed", ["scope_id", "version"], unique=False
     )
     op.create_table(
         "subscription",
@@ -737,6 +882,53 @@ def upgrade() -> None:
     op.create_index(op.f("ix_absent_event_end_date"), "absent_event", ["end_date"], unique=False)
     op.create_index(op.f("ix_absent_event_source_id"), "absent_event", ["source_id"], unique=False)
     op.create_table(
+        "carpool",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("carpool", "shuttle", name="carpoolkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("end_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("all_day", sa.Boolean(), nullable=False),
+        sa.Column("location", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("to", "from", "both", name="carpooldirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("rider_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("candidate_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("is_event_cancelled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_carpool_scope_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_id"],
+            ["carpool_series.id"],
+            name=op.f("fk_carpool_series_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_carpool")),
+    )
+    op.create_index(op.f("ix_carpool_event_id"), "carpool", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_carpool_scope_id_version"), "carpool", ["scope_id", "version"], unique=False
+    )
+    op.create_index(op.f("ix_carpool_series_id"), "carpool", ["series_id"], unique=False)
+    op.create_table(
         "checklist_item",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("scope_id", sa.Uuid(), nullable=False),
@@ -858,9 +1050,71 @@ def upgrade() -> None:
         op.f("ix_user_session_expires_at"), "user_session", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_session_user_id"), "user_session", ["user_id"], unique=False)
+    op.create_table(
+        "leg",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("carpool_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("to", "from", name="legdirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("pickup_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("rider_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "claimed",
+                "confirmed",
+                "declined",
+                "done",
+                "cancelled",
+                name="legstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("depart_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("agreed_depart_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("candidate_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("responses", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("requested_driver_id", sa.Uuid(), nullable=True),
+        sa.Column("alert_level", sa.Integer(), nullable=False),
+        sa.Column("confirmed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("changed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("next_deadline_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("nudge_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["carpool_id"],
+            ["carpool.id"],
+            name=op.f("fk_leg_carpool_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["scope_id"], ["sync_scope.id"], name=op.f("fk_leg_scope_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leg")),
+    )
+    op.create_index(op.f("ix_leg_carpool_id"), "leg", ["carpool_id"], unique=False)
+    op.create_index(op.f("ix_leg_driver_id"), "leg", ["driver_id"], unique=False)
+    op.create_index(op.f("ix_leg_next_deadline_at"), "leg", ["next_deadline_at"], unique=False)
+    op.create_index(op.f("ix_leg_scope_id_version"), "leg", ["scope_id", "version"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_leg_scope_id_version"), table_name="leg")
+    op.drop_index(op.f("ix_leg_next_deadline_at"), table_name="leg")
+    op.drop_index(op.f("ix_leg_driver_id"), table_name="leg")
+    op.drop_index(op.f("ix_leg_carpool_id"), table_name="leg")
+    op.drop_table("leg")
     op.drop_index(op.f("ix_user_session_user_id"), table_name="user_session")
     op.drop_index(op.f("ix_user_session_expires_at"), table_name="user_session")
     op.drop_table("user_session")
@@ -874,6 +1128,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_checklist_item_scope_id_version"), table_name="checklist_item")
     op.drop_index(op.f("ix_checklist_item_checklist_id"), table_name="checklist_item")
     op.drop_table("checklist_item")
+    op.drop_index(op.f("ix_carpool_series_id"), table_name="carpool")
+    op.drop_index(op.f("ix_carpool_scope_id_version"), table_name="carpool")
+    op.drop_index(op.f("ix_carpool_event_id"), table_name="carpool")
+    op.drop_table("carpool")
     op.drop_index(op.f("ix_absent_event_source_id"), table_name="absent_event")
     op.drop_index(op.f("ix_absent_event_end_date"), table_name="absent_event")
     op.drop_index(op.f("ix_absent_event_end_at"), table_name="absent_event")
@@ -889,9 +1147,15 @@ def downgrade() -> None:
     op.drop_table("sync_commit")
     op.drop_index(op.f("ix_subscription_scope_id_version"), table_name="subscription")
     op.drop_table("subscription")
+    op.drop_index(op.f("ix_ride_feed_scope_id_version"), table_name="ride_feed")
+    op.drop_table("ride_feed")
     op.drop_index(op.f("ix_received_invite_scope_id_version"), table_name="received_invite")
     op.drop_index(op.f("ix_received_invite_circle_id"), table_name="received_invite")
     op.drop_table("received_invite")
+    op.drop_index(op.f("ix_postponed_ride_notice_send_at"), table_name="postponed_ride_notice")
+    op.drop_index(op.f("ix_postponed_ride_notice_scope_id"), table_name="postponed_ride_notice")
+    op.drop_index(op.f("ix_postponed_ride_notice_person_id"), table_name="postponed_ride_notice")
+    op.drop_table("postponed_ride_notice")
     op.drop_index(op.f("ix_overlap_dismissal_scope_id_version"), table_name="overlap_dismissal")
     op.drop_index(op.f("ix_overlap_dismissal_expires_at"), table_name="overlap_dismissal")
     op.drop_table("overlap_dismissal")
@@ -915,6 +1179,8 @@ def downgrade() -> None:
     op.drop_table("invite")
     op.drop_index(op.f("ix_hidden_source_scope_id_version"), table_name="hidden_source")
     op.drop_table("hidden_source")
+    op.drop_index(op.f("ix_guest_link_scope_id_version"), table_name="guest_link")
+    op.drop_table("guest_link")
     op.drop_index(op.f("ix_circle_member_user_id"), table_name="circle_member")
     op.drop_index(op.f("ix_circle_member_scope_id_version"), table_name="circle_member")
     op.drop_index(op.f("ix_circle_member_person_id"), table_name="circle_member")
@@ -926,6 +1192,9 @@ def downgrade() -> None:
     op.drop_table("checklist")
     op.drop_index(op.f("ix_charged_draft_created_at"), table_name="charged_draft")
     op.drop_table("charged_draft")
+    op.drop_index(op.f("ix_carpool_series_source_id"), table_name="carpool_series")
+    op.drop_index(op.f("ix_carpool_series_scope_id_version"), table_name="carpool_series")
+    op.drop_table("carpool_series")
     op.drop_index(op.f("ix_care_shuttle_scope_id_version"), table_name="care_shuttle")
     op.drop_table("care_shuttle")
     op.drop_index(op.f("ix_calendar_source_scope_id_version"), table_name="calendar_source")

@@ -7,7 +7,16 @@ from uuid import UUID
 from sqlmodel import col
 
 from porchlight.carpools.leg_changes import change_legs
-from porchlight.carpools.leg_state import Claim, Decline, LegInput, NoticeKind, Refusal, Release, RequestDriver, RetractDecline
+from porchlight.carpools.leg_state import (
+    Claim,
+    Decline,
+    LegInput,
+    NoticeKind,
+    Refusal,
+    Release,
+    RequestDriver,
+    RetractDecline,
+)
 from porchlight.carpools.models import Carpool, CarpoolSeries, Leg, LegResponse, Ride
 from porchlight.carpools.queries import list_rides
 from porchlight.carpools.roster import Roster
@@ -21,7 +30,7 @@ NUDGE_INTERVAL = timedelta(hours=1)
 
 REFUSAL_MESSAGES = {
     Refusal.TAKEN: "{driver} is already driving this one.",
-    Refusal.DEPARTURE_CHANGED: "The time changed. Have a look, and say yes again if it still works.",
+    Refusal.DEPARTURE_CHANGED: "The time changed. Say yes again if the new time works.",
     Refusal.CANCELLED: "That ride was cancelled.",
     Refusal.DEPARTED: "That ride has already left.",
 }
@@ -106,7 +115,9 @@ def set_rider(transaction: Transaction, leg_id: UUID, rider_id: UUID, is_riding:
         if ride.leg.depart_at <= transaction.now:
             raise _create_refusal_error(ride.leg, Refusal.DEPARTED, roster)
         rider_ids = set(ride.leg.rider_ids)
-        set_leg_riders(changes, ride, rider_ids | {rider_id} if is_riding else rider_ids - {rider_id})
+        set_leg_riders(
+            changes, ride, rider_ids | {rider_id} if is_riding else rider_ids - {rider_id}
+        )
 
 
 def _get_readable_ride(transaction: Transaction, leg_id: UUID) -> Ride:

@@ -9,8 +9,9 @@ from porchlight.carpools.audience import get_audience_ids
 from porchlight.carpools.leg_state import LegInput, NoticeKind, Refusal
 from porchlight.carpools.leg_storage import read_leg_state, write_leg_state
 from porchlight.carpools.models import Ride
-from porchlight.carpools.notices import Notice, deliver_notices, withdraw_false_notices
+from porchlight.carpools.notices import Notice, deliver_notices
 from porchlight.carpools.nudge_plan import is_within_horizon, replan_leg_nudges
+from porchlight.carpools.postponed_notices import withdraw_false_notices
 from porchlight.carpools.roster import Roster
 from porchlight.carpools.transitions import transition_leg
 from porchlight.sync.transaction import Transaction
@@ -48,7 +49,9 @@ class LegChanges:
         for kind in transition.notices:
             guardian_ids = self.get_roster(leg.scope_id).get_guardian_ids(leg.rider_ids)
             organizer_id = ride.carpool.organizer_id
-            person_ids = get_audience_ids(kind, before, transition.state, organizer_id, guardian_ids)
+            person_ids = get_audience_ids(
+                kind, before, transition.state, organizer_id, guardian_ids
+            )
             self.add_notice(kind, ride, person_ids)
         return None
 

@@ -75,7 +75,9 @@ class Carpool(SyncedRow, table=True):
 
     kind: CarpoolKind = define_enum_field(CarpoolKind, default=CarpoolKind.CARPOOL)
     organizer_id: UUID
-    series_id: UUID | None = define_reference_field("carpool_series.id", nullable=True, default=None)
+    series_id: UUID | None = define_reference_field(
+        "carpool_series.id", nullable=True, default=None
+    )
     event_id: UUID | None = Field(default=None, index=True)
     """Not a foreign key: a deleted event can return with the same id."""
     title: str
@@ -171,6 +173,8 @@ class PostponedNotice(SQLModel, table=True):
     leg_ids: list[UUID] = define_id_list_field()
     """The legs of which it is still true."""
     send_at: datetime = Field(index=True)
+    deadline: datetime
+    """The first departure. The email does not wait for quiet hours that last until then."""
 
 
 @dataclass(frozen=True, eq=False)

@@ -1,28 +1,23 @@
 """Delivers notices: one notification and one email per recipient, kind and series."""
 
 from collections import defaultdict
-from collections.abc import Callable, Collection, Mapping, Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, select
-
 from porchlight.carpools.audience import DRIVER_NEEDED_KINDS, is_notice_true
 from porchlight.carpools.emails import compose_ride_email
 from porchlight.carpools.leg_state import NoticeKind
-from porchlight.carpools.models import Leg, PostponedNotice, Ride
+from porchlight.carpools.models import PostponedNotice, Ride
 from porchlight.carpools.nudge_plan import get_leg_target, is_planned_ahead
 from porchlight.carpools.roster import Recipient, Roster
 from porchlight.carpools.wording import compose_nudge_wording
-from porchlight.core.email_outbox import QueuedEmail, queue_email
-from porchlight.nudges.models import Nudge, TargetType
-from porchlight.nudges.planner import NOTICE_ATTEMPT, send_notice
+from porchlight.core.email_outbox import queue_email
+from porchlight.nudges.planner import send_notice
 from porchlight.sync.transaction import Transaction
 
 KINDS_WITHOUT_EMAIL = {NoticeKind.CLAIMED, NoticeKind.CLAIM_REFUSED, NoticeKind.RIDERS_CHANGED}
-KINDS_REPLACED_BY_MOVE = {NoticeKind.MOVED, NoticeKind.REOPENED, NoticeKind.CONFIRMED}
 
 _PRECEDENCE_CHAINS = (
     DRIVER_NEEDED_KINDS,
@@ -53,35 +48,6 @@ def deliver_notices(
         roster = get_roster(circle_id)
         if recipient := roster.find_recipient(person_id, group[0].ride.carpool):
             _deliver_group(transaction, group, roster, recipient)
-
-
-def withdraw_false_notices(
-    transaction: Transaction, legs: Mapping[UUID, Leg], moved_leg_ids: Collection[UUID]
-) -> None:
-    """Withdraws each postponed notice that the changes to `legs` made false for all its legs."""
-
-    def is_true(kind: NoticeKind, leg_id: UUID) -> bool:
-        if leg_id in moved_leg_ids and kind in KINDS_REPLACED_BY_MOVE:
-            return False
-        # A former driver must learn that they lost the leg, whoever drives it by then.
-        if kind is NoticeKind.REOPENED or leg_id not in legs:
-            return True
-        return is_notice_true(kind, legs[leg_id])
-
-    circle_ids = {leg.scope_id for leg in legs.values()}
-    for notice in _list_postponed(transaction, col(PostponedNotice.scope_id).in_(circle_ids)):
-        notice.leg_ids = [leg_id for leg_id in notice.leg_ids if is_true(notice.kind, leg_id)]
-        if not notice.leg_ids:
-            _withdraw_notice(transaction, notice)
-
-
-def withdraw_person_notices(transaction: Transaction, circle_id: UUID, person_id: UUID) -> None:
-    for notice in _list_postponed(
-        transaction,
-        col(PostponedNotice.scope_id) == circle_id,
-        col(PostponedNotice.person_id) == person_id,
-    ):
-        _withdraw_notice(transaction, notice)
 
 
 def _select_notices(notices: Sequence[Notice]) -> list[Notice]:
@@ -120,7 +86,9 @@ def _deliver_group(
 
     if recipient.email and kind not in KINDS_WITHOUT_EMAIL:
         context = transaction.context
-        email = compose_ride_email(context.settings, recipient.email, kind, rides, roster, recipient)
+        email = compose_ride_email(
+            context.settings, recipient.email, kind, rides, roster, recipient
+        )
         notice_id = email.id
         queue_email(
             context,
@@ -142,28 +110,6 @@ def _deliver_group(
                 target_id=target.id,
                 leg_ids=[ride.leg.id for ride in rides],
                 send_at=quiet_end,
+                deadline=min(deadlines),
             )
         )
-
-
-def _list_postponed(
-    transaction: Transaction, *conditions: ColumnElement[bool]
-) -> Sequence[PostponedNotice]:
-    is_waiting = PostponedNotice.send_at > transaction.now
-    return transaction.session.exec(select(PostponedNotice).where(is_waiting, *conditions)).all()
-
-
-def _withdraw_notice(transaction: Transaction, notice: PostponedNotice) -> None:
-    session = transaction.session
-    session.exec(delete(QueuedEmail).where(col(QueuedEmail.id) == notice.id))
-    waiting_nudges = select(Nudge).where(
-        Nudge.target_type == TargetType.LEG,
-        Nudge.target_id == notice.target_id,
-        Nudge.recipient_id == notice.person_id,
-        Nudge.kind == notice.kind,
-        Nudge.attempt == NOTICE_ATTEMPT,
-        Nudge.fire_at > transaction.now,
-    )
-    for nudge in session.exec(waiting_nudges).all():
-        session.delete(nudge)
-    session.delete(notice)

@@ -1,13 +1,12 @@
 """Creates, changes and deletes the carpool of one date. Callers check permissions."""
 
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlmodel import col
 
-from porchlight.carpools.departures import EventTimes
-from porchlight.carpools.leg_changes import LegChanges
+from porchlight.carpools.leg_changes import LegChanges, change_legs
 from porchlight.carpools.leg_state import NoticeKind, SetCancelled, SetCandidates
 from porchlight.carpools.models import Carpool, GuestLink, Leg, LegDirection, Ride
 from porchlight.carpools.queries import list_guest_links
@@ -21,7 +20,7 @@ def add_leg(
     depart_at: datetime,
     pickup_text: str,
     leg_id: UUID | None = None,
-) -> Ride:
+) -> None:
     leg = Leg(
         id=leg_id or uuid4(),
         scope_id=carpool.scope_id,
@@ -37,27 +36,18 @@ def add_leg(
     ride = Ride(carpool, leg)
     update_cancellation(changes, ride)
     changes.apply_input(ride, SetCandidates(frozenset(carpool.candidate_ids)))
-    return ride
 
 
 def update_legs(
     changes: LegChanges, rides: Sequence[Ride], previous_rider_ids: Collection[UUID]
-) -> list[Ride]:
-    """Applies an edited carpool to its `rides` that have not left. Returns the added rides."""
+) -> None:
+    """Applies an edited carpool to those of its `rides` that have not left."""
     carpool, now = rides[0].carpool, changes.transaction.now
     added_rider_ids = set(carpool.rider_ids) - set(previous_rider_ids)
     for ride in rides:
         if ride.leg.depart_at > now:
             set_leg_riders(changes, ride, set(ride.leg.rider_ids) | added_rider_ids)
             changes.apply_input(ride, SetCandidates(frozenset(carpool.candidate_ids)))
-
-    times = EventTimes.from_carpool(carpool)
-    existing_directions = {ride.leg.direction for ride in rides}
-    return [
-        add_leg(changes, carpool, each, times.get_departure(each, times.get_default_offset(each)), "")
-        for each in carpool.direction.list_leg_directions()
-        if each not in existing_directions
-    ]
 
 
 def set_leg_riders(changes: LegChanges, ride: Ride, rider_ids: Collection[UUID]) -> None:
@@ -84,13 +74,11 @@ def update_cancellation(changes: LegChanges, ride: Ride) -> None:
     changes.apply_input(ride, SetCancelled(is_cancelled))
 
 
-def cancel_rides(changes: LegChanges, rides: Iterable[Ride]) -> None:
-    for ride in rides:
-        changes.apply_input(ride, SetCancelled(True))
-
-
 def delete_rides(transaction: Transaction, rides: Sequence[Ride]) -> None:
-    """Deletes whole carpools. Publish their cancellation first, while guests can be reached."""
+    """Announces the cancellation of whole carpools, then deletes them."""
+    with change_legs(transaction, transaction.user_id) as changes:
+        for ride in rides:
+            changes.apply_input(ride, SetCancelled(True))
     carpools = {ride.carpool.id: ride.carpool for ride in rides}
     for row in [*(ride.leg for ride in rides), *carpools.values()]:
         transaction.session.delete(row)

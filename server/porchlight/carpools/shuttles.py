@@ -12,8 +12,13 @@ from porchlight.carpools.leg_changes import change_legs
 from porchlight.carpools.leg_state import Move
 from porchlight.carpools.models import Carpool, CarpoolDirection, CarpoolKind, LegDirection, Ride
 from porchlight.carpools.queries import list_rides
-from porchlight.carpools.service import add_leg, cancel_rides, delete_rides, update_legs
-from porchlight.carpools.validation import check_future_departure, check_people, require_circle, require_unused_ids
+from porchlight.carpools.service import add_leg, delete_rides, update_legs
+from porchlight.carpools.validation import (
+    check_future_departure,
+    check_people,
+    require_circle,
+    require_unused_ids,
+)
 from porchlight.sync.transaction import Transaction
 
 
@@ -63,10 +68,7 @@ def update_shuttle_ride(transaction: Transaction, carpool_id: UUID, ride: Shuttl
 
 
 def delete_shuttle_ride(transaction: Transaction, carpool_id: UUID) -> None:
-    rides = _list_shuttle_rides(transaction, carpool_id)
-    with change_legs(transaction, transaction.user_id) as changes:
-        cancel_rides(changes, rides)
-    delete_rides(transaction, rides)
+    delete_rides(transaction, _list_shuttle_rides(transaction, carpool_id))
 
 
 def _list_shuttle_rides(transaction: Transaction, carpool_id: UUID) -> list[Ride]:

@@ -5,7 +5,26 @@ from datetime import datetime, timedelta
 from typing import assert_never
 from uuid import UUID
 
-from porchlight.carpools.leg_state import AlertLevel, AnswerInput, Claim, Decline, LegInput, LegState, LegStatus, Move, NoticeKind, Refusal, Release, RemovePerson, RequestDriver, RetractDecline, SetCancelled, SetCandidates, Tick, Transition
+from porchlight.carpools.leg_state import (
+    AlertLevel,
+    AnswerInput,
+    Claim,
+    Decline,
+    LegInput,
+    LegState,
+    LegStatus,
+    Move,
+    NoticeKind,
+    Refusal,
+    Release,
+    RemovePerson,
+    RequestDriver,
+    RetractDecline,
+    SetCancelled,
+    SetCandidates,
+    Tick,
+    Transition,
+)
 
 CONFIRMATION_LEAD_TIME = timedelta(hours=24)
 ESCALATION_LEAD_TIME = timedelta(hours=12)
@@ -61,7 +80,9 @@ def _apply_input(state: LegState, leg_input: LegInput, now: datetime) -> Transit
         case Move(depart_at):
             return _move_leg(state, depart_at)
         case SetCancelled(is_cancelled):
-            return _set_cancelled(state, is_cancelled) if state.depart_at > now else Transition(state)
+            return (
+                _set_cancelled(state, is_cancelled) if state.depart_at > now else Transition(state)
+            )
         case Tick():
             return Transition(state)
         case _:
@@ -163,7 +184,9 @@ def _derive_status(state: LegState, remaining_time: timedelta) -> LegStatus:
     if remaining_time <= -COMPLETION_DELAY:
         return LegStatus.DONE
     if state.driver_id is not None:
-        return LegStatus.CONFIRMED if remaining_time <= CONFIRMATION_LEAD_TIME else LegStatus.CLAIMED
+        return (
+            LegStatus.CONFIRMED if remaining_time <= CONFIRMATION_LEAD_TIME else LegStatus.CLAIMED
+        )
     if state.candidate_ids and state.candidate_ids <= state.declined_ids:
         return LegStatus.DECLINED
     return LegStatus.OPEN

@@ -1,0 +1,84 @@
+"""Keeps the notices that wait for the end of quiet hours true and on time."""
+
+from collections.abc import Collection, Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, delete, select, update
+
+from porchlight.accounts.users import get_user
+from porchlight.carpools.audience import is_notice_true
+from porchlight.carpools.leg_state import NoticeKind
+from porchlight.carpools.models import Leg, PostponedNotice
+from porchlight.core.email_outbox import QueuedEmail
+from porchlight.nudges.models import Nudge, TargetType
+from porchlight.nudges.planner import NOTICE_ATTEMPT
+from porchlight.nudges.schedule import QuietHours
+from porchlight.sync.transaction import Transaction
+
+KINDS_REPLACED_BY_MOVE = {NoticeKind.MOVED, NoticeKind.REOPENED, NoticeKind.CONFIRMED}
+
+
+def withdraw_false_notices(
+    transaction: Transaction, legs: Mapping[UUID, Leg], moved_leg_ids: Collection[UUID]
+) -> None:
+    """Withdraws each postponed notice that the changes to `legs` made false for all its legs."""
+
+    def is_true(kind: NoticeKind, leg_id: UUID) -> bool:
+        if leg_id in moved_leg_ids and kind in KINDS_REPLACED_BY_MOVE:
+            return False
+        # A former driver must learn that they lost the leg, whoever drives it by then.
+        if kind is NoticeKind.REOPENED or leg_id not in legs:
+            return True
+        return is_notice_true(kind, legs[leg_id])
+
+    circle_ids = {leg.scope_id for leg in legs.values()}
+    for notice in _list_postponed(transaction, col(PostponedNotice.scope_id).in_(circle_ids)):
+        notice.leg_ids = [leg_id for leg_id in notice.leg_ids if is_true(notice.kind, leg_id)]
+        if not notice.leg_ids:
+            _withdraw_notice(transaction, notice)
+
+
+def withdraw_person_notices(transaction: Transaction, circle_id: UUID, person_id: UUID) -> None:
+    for notice in _list_postponed(
+        transaction,
+        col(PostponedNotice.scope_id) == circle_id,
+        col(PostponedNotice.person_id) == person_id,
+    ):
+        _withdraw_notice(transaction, notice)
+
+
+def reschedule_postponed_emails(transaction: Transaction, user_id: UUID) -> None:
+    """Moves the waiting emails of `user_id` to the end of their current quiet hours."""
+    now = transaction.now
+    quiet_end = QuietHours.from_user(get_user(transaction, user_id)).postpone_instant(now)
+    for notice in _list_postponed(transaction, col(PostponedNotice.person_id) == user_id):
+        notice.send_at = quiet_end
+        transaction.session.exec(
+            update(QueuedEmail)
+            .where(col(QueuedEmail.id) == notice.id)
+            .values(send_at=quiet_end if quiet_end < notice.deadline else now)
+        )
+
+
+def _list_postponed(
+    transaction: Transaction, *conditions: ColumnElement[bool]
+) -> Sequence[PostponedNotice]:
+    is_waiting = PostponedNotice.send_at > transaction.now
+    return transaction.session.exec(select(PostponedNotice).where(is_waiting, *conditions)).all()
+
+
+def _withdraw_notice(transaction: Transaction, notice: PostponedNotice) -> None:
+    session = transaction.session
+    session.exec(delete(QueuedEmail).where(col(QueuedEmail.id) == notice.id))
+    waiting_nudges = select(Nudge).where(
+        Nudge.target_type == TargetType.LEG,
+        Nudge.target_id == notice.target_id,
+        Nudge.recipient_id == notice.person_id,
+        Nudge.kind == notice.kind,
+        Nudge.attempt == NOTICE_ATTEMPT,
+        Nudge.fire_at > transaction.now,
+    )
+    for nudge in session.exec(waiting_nudges).all():
+        session.delete(nudge)
+    session.delete(notice)
