@@ -822,6 +822,47 @@ export interface components {
              */
             createdAt: string;
         };
+        /** CareShuttleRow */
+        CareShuttleRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Legid
+             * Format: uuid
+             */
+            legId: string;
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Candidateids */
+            candidateIds: string[];
+            /** Title */
+            title: string;
+            /**
+             * Appointmentat
+             * Format: date-time
+             */
+            appointmentAt: string;
+            /**
+             * Pickupat
+             * Format: date-time
+             */
+            pickupAt: string;
+            /** Pickuptext */
+            pickupText: string;
+            /** Iscancelled */
+            isCancelled: boolean;
+        };
         /**
          * CarpoolDirection
          * @enum {string}
@@ -1096,6 +1137,35 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["NewSourceFields"];
+        };
+        /** CreateCareShuttleMutation */
+        CreateCareShuttleMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "careShuttle";
+            /**
+             * Action
+             * @constant
+             */
+            action: "create";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["NewShuttleFields"];
         };
         /** CreateCarpoolMutation */
         CreateCarpoolMutation: {
@@ -1420,6 +1490,35 @@ export interface components {
              * @constant
              */
             entity: "calendarSource";
+            /**
+             * Action
+             * @constant
+             */
+            action: "delete";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["EmptyValues"];
+        };
+        /** DeleteCareShuttleMutation */
+        DeleteCareShuttleMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "careShuttle";
             /**
              * Action
              * @constant
@@ -2225,7 +2324,7 @@ export interface components {
         /** MutationsRequest */
         MutationsRequest: {
             /** Mutations */
-            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["UpdateReceivedInviteMutation"] | components["schemas"]["UpdateCircleMutation"] | components["schemas"]["CreateCircleMemberMutation"] | components["schemas"]["UpdateCircleMemberMutation"] | components["schemas"]["DeleteCircleMemberMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateChecklistMutation"] | components["schemas"]["UpdateChecklistMutation"] | components["schemas"]["DeleteChecklistMutation"] | components["schemas"]["CreateChecklistItemMutation"] | components["schemas"]["UpdateChecklistItemMutation"] | components["schemas"]["DeleteChecklistItemMutation"] | components["schemas"]["CreateCarpoolMutation"] | components["schemas"]["UpdateCarpoolMutation"] | components["schemas"]["DeleteCarpoolMutation"] | components["schemas"]["UpdateLegMutation"] | components["schemas"]["UpdateCarpoolSeriesMutation"] | components["schemas"]["DeleteCarpoolSeriesMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"])[];
+            mutations: (components["schemas"]["UpdateUserMutation"] | components["schemas"]["UpdateReceivedInviteMutation"] | components["schemas"]["UpdateCircleMutation"] | components["schemas"]["CreateCircleMemberMutation"] | components["schemas"]["UpdateCircleMemberMutation"] | components["schemas"]["DeleteCircleMemberMutation"] | components["schemas"]["CreateCalendarSourceMutation"] | components["schemas"]["UpdateCalendarSourceMutation"] | components["schemas"]["DeleteCalendarSourceMutation"] | components["schemas"]["UpdateCalendarConnectionMutation"] | components["schemas"]["CreateHiddenSourceMutation"] | components["schemas"]["DeleteHiddenSourceMutation"] | components["schemas"]["CreateOverlapDismissalMutation"] | components["schemas"]["DeleteOverlapDismissalMutation"] | components["schemas"]["CreateEventMutation"] | components["schemas"]["UpdateEventMutation"] | components["schemas"]["DeleteEventMutation"] | components["schemas"]["CreateTaskMutation"] | components["schemas"]["UpdateTaskMutation"] | components["schemas"]["DeleteTaskMutation"] | components["schemas"]["CreateChecklistMutation"] | components["schemas"]["UpdateChecklistMutation"] | components["schemas"]["DeleteChecklistMutation"] | components["schemas"]["CreateChecklistItemMutation"] | components["schemas"]["UpdateChecklistItemMutation"] | components["schemas"]["DeleteChecklistItemMutation"] | components["schemas"]["CreateCarpoolMutation"] | components["schemas"]["UpdateCarpoolMutation"] | components["schemas"]["DeleteCarpoolMutation"] | components["schemas"]["UpdateLegMutation"] | components["schemas"]["UpdateCarpoolSeriesMutation"] | components["schemas"]["DeleteCarpoolSeriesMutation"] | components["schemas"]["CreateMedicationRefillMutation"] | components["schemas"]["UpdateMedicationRefillMutation"] | components["schemas"]["DeleteMedicationRefillMutation"] | components["schemas"]["CreateCareShuttleMutation"] | components["schemas"]["UpdateCareShuttleMutation"] | components["schemas"]["DeleteCareShuttleMutation"])[];
         };
         /** NewCarpool */
         NewCarpool: {
@@ -2333,6 +2432,45 @@ export interface components {
              */
             id: string;
             direction: components["schemas"]["LegDirection"];
+        };
+        /** NewShuttleFields */
+        NewShuttleFields: {
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId: string;
+            /** Candidateids */
+            candidateIds: string[];
+            /** Title */
+            title: string;
+            /**
+             * Appointmentat
+             * Format: date-time
+             */
+            appointmentAt: string;
+            /**
+             * Pickupat
+             * Format: date-time
+             */
+            pickupAt: string;
+            /** Pickuptext */
+            pickupText: string;
+            /**
+             * Iscancelled
+             * @default false
+             */
+            isCancelled?: boolean;
+            /**
+             * Scopeid
+             * Format: uuid
+             */
+            scopeId: string;
+            /**
+             * Legid
+             * Format: uuid
+             */
+            legId: string;
         };
         /** NewSourceFields */
         NewSourceFields: {
@@ -2655,6 +2793,32 @@ export interface components {
             fromPickupText?: string;
             /** Endsat */
             endsAt?: string | null;
+        };
+        /** PartialShuttleFields */
+        PartialShuttleFields: {
+            /**
+             * Patientid
+             * Format: uuid
+             */
+            patientId?: string;
+            /** Candidateids */
+            candidateIds?: string[];
+            /** Title */
+            title?: string;
+            /**
+             * Appointmentat
+             * Format: date-time
+             */
+            appointmentAt?: string;
+            /**
+             * Pickupat
+             * Format: date-time
+             */
+            pickupAt?: string;
+            /** Pickuptext */
+            pickupText?: string;
+            /** Iscancelled */
+            isCancelled?: boolean;
         };
         /** PartialTaskFields */
         PartialTaskFields: {
@@ -3020,6 +3184,8 @@ export interface components {
             rideFeed?: components["schemas"]["RideFeedRow"][];
             /** Medicationrefill */
             medicationRefill?: components["schemas"]["MedicationRefillRow"][];
+            /** Careshuttle */
+            careShuttle?: components["schemas"]["CareShuttleRow"][];
         };
         /**
          * TargetType
@@ -3196,6 +3362,35 @@ export interface components {
              */
             editedAt: string;
             values: components["schemas"]["PartialEditableSourceFields"];
+        };
+        /** UpdateCareShuttleMutation */
+        UpdateCareShuttleMutation: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Entity
+             * @constant
+             */
+            entity: "careShuttle";
+            /**
+             * Action
+             * @constant
+             */
+            action: "update";
+            /**
+             * Rowid
+             * Format: uuid
+             */
+            rowId: string;
+            /**
+             * Editedat
+             * Format: date-time
+             */
+            editedAt: string;
+            values: components["schemas"]["PartialShuttleFields"];
         };
         /** UpdateCarpoolMutation */
         UpdateCarpoolMutation: {

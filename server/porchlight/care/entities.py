@@ -2,9 +2,15 @@
 
 from typing import Any
 
-from porchlight.care import refills
-from porchlight.care.models import MedicationRefill
-from porchlight.care.schemas import MedicationRefillRow, RefillFields
+from porchlight.care import refills, shuttles
+from porchlight.care.models import CareShuttle, MedicationRefill
+from porchlight.care.schemas import (
+    CareShuttleRow,
+    MedicationRefillRow,
+    NewShuttleFields,
+    RefillFields,
+    ShuttleFields,
+)
 from porchlight.sync.entity import CreateHandler, Entity, UpdateHandler
 
 ENTITIES: list[Entity[Any]] = [
@@ -15,5 +21,13 @@ ENTITIES: list[Entity[Any]] = [
         create=CreateHandler(RefillFields, refills.create_refill),
         update=UpdateHandler(RefillFields, refills.update_refill),
         delete=refills.delete_refill,
+    ),
+    Entity(
+        "careShuttle",
+        CareShuttle,
+        CareShuttleRow,
+        create=CreateHandler(NewShuttleFields, shuttles.create_shuttle),
+        update=UpdateHandler(ShuttleFields, shuttles.update_shuttle),
+        delete=shuttles.delete_shuttle,
     ),
 ]

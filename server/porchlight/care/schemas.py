@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from porchlight.carpools.schemas import CandidateIds
 from porchlight.core.schemas import ApiModel, CalendarDate, Instant, Note, Title
 from porchlight.sync.entity import RowSchema
 
@@ -35,3 +36,29 @@ class MedicationRefillRow(RowSchema):
     last_filled_at: CalendarDate
     ordered_at: CalendarDate | None
     snoozed_until: Instant | None
+
+
+class ShuttleFields(ApiModel):
+    patient_id: UUID
+    candidate_ids: CandidateIds
+    title: Title
+    appointment_at: Instant
+    pickup_at: Instant
+    pickup_text: Note
+    is_cancelled: bool = False
+
+
+class NewShuttleFields(ShuttleFields):
+    scope_id: UUID
+    leg_id: UUID
+
+
+class CareShuttleRow(RowSchema):
+    leg_id: UUID
+    patient_id: UUID
+    candidate_ids: list[UUID]
+    title: str
+    appointment_at: Instant
+    pickup_at: Instant
+    pickup_text: str
+    is_cancelled: bool

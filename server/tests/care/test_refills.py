@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.billing.support import lapse_plan, purchase_plan
-from tests.care.support import list_nudges, remove_person
+from tests.care.support import list_nudges
+from tests.circles.support import remove_member
 from tests.support.account import generate_id
 
 REFILL = "medicationRefill"
@@ -127,7 +128,7 @@ def test_the_circles_owner_takes_over_from_a_departing_member(dana, sam, circle_
     purchase_plan(sam)
     refill_id = sam.create_row(REFILL, **refill_values, assigneeId=sam.id)
 
-    remove_person(dana, circle_id, sam.id)
+    remove_member(dana, circle_id, sam.id)
 
     refill = dana.find_row(REFILL, refill_id)
     assert (refill["ownerId"], refill["assigneeId"]) == (dana.id, None)
@@ -137,13 +138,13 @@ def test_the_circles_owner_takes_over_from_a_departing_member(dana, sam, circle_
 def test_a_departing_member_takes_their_own_refill_along(dana, sam, circle_id, refill_values):
     refill_id = dana.create_row(REFILL, **refill_values | {"personId": sam.id})
 
-    remove_person(dana, circle_id, sam.id)
+    remove_member(dana, circle_id, sam.id)
 
     assert sam.find_row(REFILL, refill_id)["scopeId"] == sam.id
     assert dana.list_rows(REFILL) == list_nudges(dana) == []
 
 
 def test_removing_a_tracked_person_deletes_their_refills(dana, circle_id, ruth_id, refill_id):
-    remove_person(dana, circle_id, ruth_id)
+    remove_member(dana, circle_id, ruth_id)
 
     assert dana.list_rows(REFILL) == list_nudges(dana) == []
