@@ -13,6 +13,7 @@ from porchlight.accounts.identity_providers import IdentityProviders, create_ide
 from porchlight.accounts.oauth_router import create_oauth_router
 from porchlight.accounts.router import router as accounts_router
 from porchlight.accounts.sessions import authenticate_token, get_current_user_id
+from porchlight.accounts.token_revocation import create_revocation_job
 from porchlight.billing.receipts import NoStoreReceiptVerifier, ReceiptVerifier
 from porchlight.billing.router import create_billing_router
 from porchlight.calendars.router import router as calendars_router
@@ -77,7 +78,8 @@ def create_app(settings: Settings, services: Services, jobs: Sequence[Job] = JOB
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
         listener = asyncio.create_task(live_updates.listen_for_changes())
-        scheduler = start_scheduler(context, jobs)
+        revocation_job = create_revocation_job(services.identity_providers)
+        scheduler = start_scheduler(context, [*jobs, revocation_job])
         yield
         listener.cancel()
         scheduler.shutdown()

@@ -1,6 +1,7 @@
 """Emails, and their delivery over SMTP."""
 
 import asyncio
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import formatdate, parseaddr
 from typing import Protocol
@@ -70,7 +71,9 @@ class SmtpEmailSender:
         message = EmailMessage()
         message["From"] = self._settings.email_from
         message["To"] = email.to
-        message["Subject"] = " ".join(email.subject.split())
+        # Assigning the header would decode RFC 2047 words in users' text, line breaks included.
+        subject = Header(" ".join(email.subject.split()), "utf-8", header_name="Subject")
+        message.set_raw("Subject", subject.encode(maxlinelen=76))
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = f"<{email.id}@{sender_domain}>"
         message.set_content(email.text)

@@ -49,6 +49,13 @@ def normalize_line(value: object) -> object:
     return unicodedata.normalize("NFC", line).strip()
 
 
+def _normalize_email(address: str) -> str:
+    # Mail libraries decode an RFC 2047 word here, and would deliver to a different mailbox.
+    if "=?" in address:
+        raise create_field_error("That email doesn’t look right.")
+    return address.lower()
+
+
 def _check_year(value: date) -> date:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise create_field_error(f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.")
@@ -76,7 +83,7 @@ SingleLine = BeforeValidator(normalize_line)
 Name = Annotated[str, Field(min_length=1, max_length=40), SingleLine]
 Title = Annotated[str, Field(min_length=1, max_length=120), SingleLine]
 Note = Annotated[str, Field(max_length=200), SingleLine]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), SingleLine]
+EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_email), SingleLine]
 Instant = Annotated[AwareDatetime, AfterValidator(_check_year), AfterValidator(_convert_to_utc)]
 CalendarDate = Annotated[date, AfterValidator(_check_year)]
 ClockTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]

@@ -134,3 +134,20 @@ def test_a_refused_recipient_does_not_delay_other_emails(mailing_server, smtp_se
     request_email(mailing_server)
 
     assert [envelope.rcpt_tos for envelope in smtp_server.envelopes] == [[ADDRESS]]
+
+
+@pytest.mark.parametrize("prefix", ["Soccer", "足球" * 60], ids=["short", "folded"])
+def test_an_encoded_word_in_the_subject_adds_no_header(smtp_server, prefix):
+    email = compose_text_email(f"{prefix} =?utf-8?q?=0D=0AX-Added:_yes?=")
+
+    create_sender(smtp_server).send_email(email)
+
+    [message] = smtp_server.list_messages()
+    assert (message["X-Added"], message["Subject"]) == (None, email.subject)
+
+
+def test_an_encoded_word_in_the_address_is_refused(mailing_server, smtp_server):
+    response = request_email(mailing_server, "=?utf-8?q?other?=@example.com")
+
+    assert [envelope.rcpt_tos for envelope in smtp_server.envelopes] == []
+    assert response.status_code == 422
