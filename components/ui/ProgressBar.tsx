@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+  className?: string;
+}
+
+export function ProgressBar({ label, fraction, className = '' }: ProgressBarProps): ReactElement {
+  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className={`h-2 overflow-hidden rounded-full bg-surface-inset ${className}`}
+    >
+      <View className="h-2 rounded-full bg-primary" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

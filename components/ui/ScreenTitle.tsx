@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface ScreenTitleProps {
+  title: string;
+  /** A plain line above the title, as on the tabs. */
+  overline?: string;
+  /** An uppercase line above the title, as on detail screens. */
+  label?: string;
+  subtitle?: string;
+  /** Buttons or avatars at the right. */
+  accessory?: ReactNode;
+}
+
+export function ScreenTitle({
+  title,
+  overline,
+  label,
+  subtitle,
+  accessory,
+}: ScreenTitleProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        {overline ? <Text variant="secondary">{overline}</Text> : null}
+        {label ? <Text variant="label">{label}</Text> : null}
+        <Text variant="title">{title}</Text>
+        {subtitle ? <Text color="foreground-muted">{subtitle}</Text> : null}
+      </View>
+      {accessory}
+    </View>
+  );
+}

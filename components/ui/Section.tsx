@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface SectionProps {
+  title: string;
+  /** A `TextButton` or a count, at the right of the title. */
+  accessory?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, accessory, children }: SectionProps): ReactElement {
+  return (
+    <View className="gap-2.5">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="section" className="shrink">
+          {title}
+        </Text>
+        {accessory}
+      </View>
+      {children}
+    </View>
+  );
+}

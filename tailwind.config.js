@@ -1,0 +1,28 @@
+const palette = require('./constants/palette.json');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['app', 'components', 'features', 'dev/panel'].map(
+    (directory) => `${__dirname}/${directory}/**/*.{ts,tsx}`,
+  ),
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    // ThemeRoot sets these variables for the current color scheme.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(palette.light).map((token) => [token, `var(--${token})`])),
+    },
+    // Android cannot synthesize weights of a bundled font, so each weight is its own family.
+    fontFamily: {
+      serif: 'PlayfairDisplay_600SemiBold',
+      sans: 'Outfit_400Regular',
+      'sans-medium': 'Outfit_500Medium',
+      'sans-semibold': 'Outfit_600SemiBold',
+    },
+    extend: {
+      borderRadius: { badge: '14px', field: '18px', card: '24px', sheet: '32px' },
+      spacing: { gutter: '20px', section: '22px' },
+    },
+  },
+};
