@@ -15,6 +15,8 @@ const untranspiledPackages = [
 const sharedOptions = {
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test-support/emptyModule.js',
+    // Metro bundles this source. The CommonJS build makes worklets capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
     '^@/(.*)$': '<rootDir>/$1',
   },
   modulePathIgnorePatterns: ignoredPaths,

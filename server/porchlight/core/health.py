@@ -1,6 +1,5 @@
-"""Endpoints for load balancers and for the app's reachability probe."""
+"""The health check for load balancers."""
 
-from http import HTTPStatus
 from typing import Literal
 
 from fastapi import APIRouter
@@ -23,8 +22,3 @@ def check_health(context: CurrentContext) -> HealthReply:
     with connect_autocommit(context.engine) as connection:
         connection.execute(text("SELECT 1"))
     return HealthReply(status="ok")
-
-
-@router.head("/ping", status_code=HTTPStatus.NO_CONTENT)
-async def answer_ping() -> None:
-    """Replies without touching the database."""

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button, HouseIllustration, Notice, Screen, Text } from '@/components/ui';
+import { useSessionState } from '@/lib/runtime';
+
+export function WelcomeScreen(): ReactElement {
+  const { wasExpired } = useSessionState();
+  return (
+    <Screen
+      onBack={null}
+      footer={
+        <>
+          <Button
+            size="large"
+            icon="mail-outline"
+            label="Continue with email"
+            onPress={() => router.push('/sign-in')}
+          />
+          <Text variant="secondary" className="pt-2 text-center">
+            No password to remember.
+          </Text>
+        </>
+      }
+    >
+      {wasExpired && (
+        <Notice
+          tint="yellow"
+          icon="key-outline"
+          message="Please sign in again. Any changes waiting on this phone will sync once you do."
+        />
+      )}
+      <View className="grow justify-center gap-1">
+        <HouseIllustration width={300} />
+        <Text variant="display" className="pt-5 text-center">
+          Porchlight
+        </Text>
+        <Text color="foreground-muted" className="text-center" style={{ lineHeight: 26 }}>
+          Every calendar, ride and to-do.{'\n'}Only what needs you, when it needs you.
+        </Text>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { ChoiceChips, IconButton, Screen, ScreenTitle } from '@/components/ui';
+
+const PANES = [
+  { value: 'tasks', label: 'Tasks' },
+  { value: 'lists', label: 'Lists' },
+  { value: 'carpools', label: 'Carpools' },
+];
+
+export function OrganizeScreen(): ReactElement {
+  const { pane = 'tasks' } = useLocalSearchParams<{ pane?: string }>();
+  const header = (
+    <View className="gap-2.5">
+      <ScreenTitle
+        title="Organize"
+        accessory={
+          <IconButton
+            icon="moon-outline"
+            label="Quiet hours"
+            onPress={() => router.push('/quiet-hours')}
+          />
+        }
+      />
+      <ChoiceChips
+        role="tab"
+        label="Organize"
+        options={PANES}
+        value={pane}
+        onChange={(value) => router.setParams({ pane: value })}
+      />
+      <OfflineBanner />
+    </View>
+  );
+  return <Screen>{header}</Screen>;
+}

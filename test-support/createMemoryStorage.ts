@@ -1,0 +1,19 @@
+import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+
+export interface MemoryStorage extends KeyValueStorage {
+  values: Map<string, string>;
+}
+
+export function createMemoryStorage(): MemoryStorage {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    multiSet: async (items) => items.forEach(([key, value]) => values.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}
