@@ -204,7 +204,7 @@ export interface paths {
         };
         /**
          * Export Own Account
-         * @description Returns every record that the user can read, as indented JSON.
+         * @description Returns every record that the user can read.
          */
         get: operations["export_own_account"];
         put?: never;

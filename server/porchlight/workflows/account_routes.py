@@ -36,10 +36,10 @@ def create_account_router(
 
     @router.get("/export", response_model=AccountExport)
     def export_own_account(context: CurrentContext, user_id: CurrentUserId) -> Response:
-        """Returns every record that the user can read, as indented JSON."""
+        """Returns every record that the user can read."""
         export = export_account(context, entities, user_id)
         return Response(
-            export.model_dump_json(by_alias=True, indent=2),
+            export.model_dump_json(by_alias=True),
             media_type="application/json",
             headers={"Cache-Control": "no-store"},
         )

@@ -8,6 +8,7 @@ from sqlmodel import col, delete
 from porchlight.accounts.email_sign_in import delete_challenges
 from porchlight.accounts.token_revocation import queue_revocations
 from porchlight.accounts.users import get_user
+from porchlight.carpools import lifecycle as carpools
 from porchlight.circles.membership import (
     get_account_holder,
     list_account_holder_ids,
@@ -38,6 +39,7 @@ def delete_account(transaction: Transaction, new_owner_ids: Mapping[UUID, UUID |
     for circle_id in circle_ids:
         _leave_circle(transaction, circle_id, new_owner_ids)
     delete_user_invites(transaction, user_id)
+    carpools.delete_user_records(transaction, user_id)
     erase_private_references(transaction, user_id)
 
     queue_revocations(transaction, user_id)

@@ -11,6 +11,7 @@ from sqlmodel import col, select
 from porchlight.calendars.models import CalendarSource, Event
 from porchlight.care.models import MedicationRefill
 from porchlight.care.refills import remove_refill
+from porchlight.checklists.models import ChecklistItem
 from porchlight.nudges.models import Nudge
 from porchlight.sync.models import SyncedRow
 from porchlight.sync.transaction import Transaction
@@ -50,5 +51,7 @@ def erase_private_references(transaction: Transaction, user_id: UUID) -> None:
         event.person_ids = exclude_user(event.person_ids) or None
     for task in lock_rows(Task, col(Task.assignee_id) == user_id):
         task.assignee_id = None
+    for item in lock_rows(ChecklistItem, col(ChecklistItem.assignee_id) == user_id):
+        item.assignee_id = None
     for refill in lock_rows(MedicationRefill, col(MedicationRefill.person_id) == user_id):
         remove_refill(transaction, refill)

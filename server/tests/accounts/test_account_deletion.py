@@ -6,6 +6,7 @@ from porchlight.accounts.token_revocation import revoke_pending_tokens
 from tests.accounts.deletion_support import delete_account, find_traces, request_deletion
 from tests.accounts.provider_flow import create_provider_account, sign_in_with
 from tests.billing.support import purchase_plan
+from tests.checklists.support import create_checklist, create_item
 from tests.circles.support import create_invite, list_member_names, remove_member
 from tests.support.concurrency import run_concurrently, wait_until
 
@@ -112,6 +113,15 @@ def test_a_former_members_private_rows_forget_the_user(server, dana, sam, circle
     delete_account(sam)
 
     assert dana.find_row("calendarSource", source_id)["personIds"] == [dana.id]
+
+
+def test_private_assignments_to_the_user_are_cleared(server, dana, sam, circle_id):
+    dana.create_row("task", scopeId=dana.id, title="Bins out", assigneeId=sam.id)
+    create_item(dana, create_checklist(dana), assigneeId=sam.id)
+
+    delete_account(sam)
+
+    assert find_traces(server, sam.id) == {}
 
 
 def test_a_waiting_sign_in_email_is_erased_and_not_sent(server, dana):

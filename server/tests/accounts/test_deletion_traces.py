@@ -2,10 +2,11 @@
 
 import pytest
 
-from dev.seed.accounts import DANA, SAMPLE_ACCOUNTS
+from dev.seed.accounts import DANA, SAM, SAMPLE_ACCOUNTS
 from tests.accounts.deletion_support import delete_account, find_traces, sign_in_to_seed
+from tests.carpools.support import answer_leg
 
-OTHERS_TEXT_COLUMNS = {"event.title", "event.series_key"}
+OTHERS_TEXT_COLUMNS = {"event.title", "event.series_key", "checklist_item.text"}
 """Another user's "Lunch with Priya" is their own record, and outlives Priya's account."""
 
 
@@ -39,3 +40,16 @@ def test_no_table_holds_a_trace_of_a_deleted_account(server, sample, should_tran
 
     assert find_traces(server, account.id, account.email) == {}
     assert find_traces(server, sample.name).keys() <= OTHERS_TEXT_COLUMNS
+
+
+def test_a_leg_that_the_user_was_driving_reopens(server):
+    dana, sam = sign_in_to_seed(server, DANA), sign_in_to_seed(server, SAM)
+    leg = next(leg for leg in sam.list_rows("leg") if leg["status"] == "open")
+    answer_leg(sam, leg, "claim")
+    assert dana.find_row("leg", leg["id"])["driverId"] == sam.id
+
+    delete_account(sam)
+
+    reopened_leg = dana.find_row("leg", leg["id"])
+    assert (reopened_leg["status"], reopened_leg["driverId"]) == ("open", None)
+    assert find_traces(server, sam.id, SAM.name).keys() <= OTHERS_TEXT_COLUMNS
