@@ -26,7 +26,7 @@ def seed_tasks(seeder: Seeder) -> None:
     days_until_thursday = (THURSDAY - seeder.today.weekday()) % 7 or 7
 
     seed_task(
-        DANA,
+        SAM,
         "Water the plants",
         scope_id=HOME_ID,
         due_at=get_instant(-4, "09:00"),
