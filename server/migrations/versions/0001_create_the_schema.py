@@ -604,6 +604,7 @@ def upgrade() -> None:
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column("leg_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_withdrawable", sa.Boolean(), nullable=False),
         sa.Column("send_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("deadline", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(

@@ -2,11 +2,10 @@
 
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from datetime import datetime
 from uuid import UUID
 
 from porchlight.carpools.audience import get_audience_ids
-from porchlight.carpools.leg_state import LegInput, NoticeKind, Refusal
+from porchlight.carpools.leg_state import LegInput, LegState, NoticeKind, Refusal
 from porchlight.carpools.leg_storage import read_leg_state, write_leg_state
 from porchlight.carpools.models import Ride
 from porchlight.carpools.notices import Notice, deliver_notices
@@ -27,7 +26,7 @@ class LegChanges:
         self._actor_id = actor_id
         self._departing_id = departing_id
         self._rides: dict[UUID, Ride] = {}
-        self._initial_departures: dict[UUID, datetime] = {}
+        self._initial_states: dict[UUID, LegState] = {}
         self._notices: list[Notice] = []
         self._rosters: dict[UUID, Roster] = {}
 
@@ -44,7 +43,7 @@ class LegChanges:
         if transition.refusal:
             return transition.refusal
         self._rides[leg.id] = ride
-        self._initial_departures.setdefault(leg.id, leg.depart_at)
+        self._initial_states.setdefault(leg.id, before)
         write_leg_state(leg, transition.state, now)
         for kind in transition.notices:
             guardian_ids = self.get_roster(leg.scope_id).get_guardian_ids(leg.rider_ids)
@@ -58,11 +57,13 @@ class LegChanges:
     def add_notice(self, kind: NoticeKind, ride: Ride, person_ids: Iterable[UUID]) -> None:
         """Records a notice for `person_ids`, unless the ride has left."""
         leg = ride.leg
-        departures = [leg.depart_at, self._initial_departures.get(leg.id, leg.depart_at)]
+        initial = self._initial_states.get(leg.id) or read_leg_state(leg)
+        former_driver_id = initial.driver_id if initial.driver_id != leg.driver_id else None
+        departures = [initial.depart_at, leg.depart_at]
         deadline = min((each for each in departures if each > self.transaction.now), default=None)
         if deadline is not None:
             self._notices += [
-                Notice(kind, ride, person_id, deadline)
+                Notice(kind, ride, person_id, deadline, person_id == former_driver_id)
                 for person_id in person_ids
                 if person_id != self._actor_id or kind in KINDS_SENT_TO_ACTOR
             ]
@@ -71,7 +72,7 @@ class LegChanges:
         transaction = self.transaction
         moved_leg_ids = set()
         for leg_id, ride in self._rides.items():
-            departures = {self._initial_departures[leg_id], ride.leg.depart_at}
+            departures = {self._initial_states[leg_id].depart_at, ride.leg.depart_at}
             if len(departures) > 1:
                 moved_leg_ids.add(leg_id)
             if is_within_horizon(min(departures), transaction.now):

@@ -172,6 +172,8 @@ class PostponedNotice(SQLModel, table=True):
     """The target of its nudge."""
     leg_ids: list[UUID] = define_id_list_field()
     """The legs of which it is still true."""
+    is_withdrawable: bool
+    """False if it tells a driver that they lost a leg, which they must learn in any case."""
     send_at: datetime = Field(index=True)
     deadline: datetime
     """The first departure. The email does not wait for quiet hours that last until then."""

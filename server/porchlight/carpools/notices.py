@@ -34,6 +34,7 @@ class Notice:
     person_id: UUID
     deadline: datetime
     """The next departure that the recipient may act on: the old one, if it was earlier."""
+    is_for_former_driver: bool
 
 
 def deliver_notices(
@@ -109,6 +110,7 @@ def _deliver_group(
                 kind=kind,
                 target_id=target.id,
                 leg_ids=[ride.leg.id for ride in rides],
+                is_withdrawable=not any(notice.is_for_former_driver for notice in group),
                 send_at=quiet_end,
                 deadline=min(deadlines),
             )

@@ -16,7 +16,7 @@ from porchlight.nudges.planner import NOTICE_ATTEMPT
 from porchlight.nudges.schedule import QuietHours
 from porchlight.sync.transaction import Transaction
 
-KINDS_REPLACED_BY_MOVE = {NoticeKind.MOVED, NoticeKind.REOPENED, NoticeKind.CONFIRMED}
+KINDS_REPLACED_BY_MOVE = {NoticeKind.MOVED, NoticeKind.CONFIRMED}
 
 
 def withdraw_false_notices(
@@ -27,13 +27,11 @@ def withdraw_false_notices(
     def is_true(kind: NoticeKind, leg_id: UUID) -> bool:
         if leg_id in moved_leg_ids and kind in KINDS_REPLACED_BY_MOVE:
             return False
-        # A former driver must learn that they lost the leg, whoever drives it by then.
-        if kind is NoticeKind.REOPENED or leg_id not in legs:
-            return True
-        return is_notice_true(kind, legs[leg_id])
+        return leg_id not in legs or is_notice_true(kind, legs[leg_id])
 
-    circle_ids = {leg.scope_id for leg in legs.values()}
-    for notice in _list_postponed(transaction, col(PostponedNotice.scope_id).in_(circle_ids)):
+    is_in_circles = col(PostponedNotice.scope_id).in_({leg.scope_id for leg in legs.values()})
+    is_withdrawable = col(PostponedNotice.is_withdrawable).is_(True)
+    for notice in _list_postponed(transaction, is_in_circles, is_withdrawable):
         notice.leg_ids = [leg_id for leg_id in notice.leg_ids if is_true(notice.kind, leg_id)]
         if not notice.leg_ids:
             _withdraw_notice(transaction, notice)

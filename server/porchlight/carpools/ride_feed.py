@@ -22,6 +22,7 @@ from porchlight.sync.transaction import Transaction
 UID_SUFFIX = "@rides.porchlight"
 """By this suffix the app recognizes its own drives when it subscribes to the feed."""
 
+WORD_JOINER = "\u2060"
 HISTORY_DURATION = timedelta(days=14)
 REFRESH_INTERVAL = timedelta(hours=1)
 DEFAULT_DRIVE_DURATION = -TIMED_OFFSETS[LegDirection.TO]
@@ -86,8 +87,13 @@ def _build_event(ride: Ride, roster: Roster) -> Event:
     event.add("dtstamp", leg.changed_at.astimezone(UTC))
     event.add("dtstart", leg.depart_at.astimezone(UTC))
     event.add("dtend", end_at.astimezone(UTC))
-    event.add("summary", f"{prefix} {describe_occasion(carpool, roster)}")
-    event.add("description", "\n".join(details))
+    event.add("summary", _protect_text(f"{prefix} {describe_occasion(carpool, roster)}"))
+    event.add("description", _protect_text("\n".join(details)))
     if carpool.location:
-        event.add("location", carpool.location)
+        event.add("location", _protect_text(carpool.location))
     return event
+
+
+def _protect_text(text: str) -> str:
+    """icalendar writes a backslash before N as a line break, so an invisible joiner splits them."""
+    return text.replace("\\N", f"\\{WORD_JOINER}N")

@@ -9,6 +9,7 @@ from fastapi.responses import HTMLResponse
 
 from porchlight.accounts.sessions import CurrentUserId
 from porchlight.carpools import answers, guest_links, ride_feed
+from porchlight.carpools.guest_router import router as guest_router
 from porchlight.carpools.schemas import (
     AnswerLegRequest,
     AnswerLegsRequest,
@@ -26,6 +27,7 @@ from porchlight.sync.idempotency import IdempotencyKey, run_command
 from porchlight.sync.transaction import run_transaction
 
 router = APIRouter()
+router.include_router(guest_router)
 
 
 @router.patch("/legs/{leg_id}", status_code=HTTPStatus.NO_CONTENT)

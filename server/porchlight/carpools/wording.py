@@ -62,7 +62,7 @@ NOTICE_TEXTS = {
     ),
     NoticeKind.CONFIRMED: NoticeText(
         "Ride confirmed",
-        "Confirmed, last we heard: {driver_is} driving {riders} {when}.",
+        "Confirmed. Last we heard, {driver_is} driving {riders} {when}.",
         "{count} rides are confirmed, starting {when}.",
     ),
     NoticeKind.RELEASED: NoticeText(
@@ -72,7 +72,7 @@ NOTICE_TEXTS = {
         firm="Check the ride {when}: it may need a new driver.",
     ),
     NoticeKind.UNCLAIMED: NoticeText(
-        "Can you drive?",
+        "Still looking for a driver",
         "The ride {when} may still need a driver.",
         _OPEN_RIDES,
         firm="Check the ride {when}: it may need a driver.",
@@ -130,6 +130,12 @@ def describe_occasion(carpool: Carpool, roster: Roster) -> str:
         return carpool.title
     names = join_names(roster.list_first_names(carpool.rider_ids))
     return f"{names}’s appointment" if names else "the appointment"
+
+
+def describe_direction(ride: Ride) -> str:
+    if ride.carpool.kind is CarpoolKind.SHUTTLE:
+        return "Shuttle"
+    return "There" if ride.leg.direction is LegDirection.TO else "Home"
 
 
 def describe_ride(ride: Ride, roster: Roster) -> str:

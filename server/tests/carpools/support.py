@@ -3,6 +3,8 @@
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from sqlmodel import SQLModel
+
 from tests.support.account import generate_id
 from tests.support.server import TIME_ZONE
 
@@ -180,3 +182,38 @@ class Team:
         path = f"/carpool-series/{series_id}/share-out"
         response = self.organizer.send_request("POST", path, {"assignments": assignments})
         assert response.status_code == 204, response.text
+
+
+class Guest:
+    """A browser with no account, holding the link of the tracked person `person_id`."""
+
+    def __init__(self, organizer, carpool_id, person_id):
+        body = {"carpoolId": carpool_id, "personId": person_id}
+        response = organizer.send_request("POST", "/guest-links", body)
+        assert response.status_code == 200, response.text
+        self.server = organizer.server
+        self.id = person_id
+        self.link_id = response.json()["id"]
+        self.url = response.json()["url"]
+        self.token = self.url.rpartition("/")[2]
+        self.email = "rosa@example.com"
+
+    def open_page(self):
+        return self.server.http.get(self.url)
+
+    def submit_form(self, **fields):
+        return self.server.http.post(self.url, data=fields, follow_redirects=True)
+
+    def submit_answer(self, legs, action):
+        return self.submit_form(
+            action=action, leg=[f"{leg['id']} {leg['departAt']}" for leg in legs]
+        )
+
+    def subscribe_to_emails(self):
+        return self.submit_form(action="subscribe", email=self.email)
+
+
+def dump_database(server):
+    with server.context.engine.connect() as connection:
+        tables = SQLModel.metadata.tables.values()
+        return repr([[tuple(row) for row in connection.execute(each.select())] for each in tables])
