@@ -1,15 +1,115 @@
+import { addDays } from 'date-fns';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { HouseIllustration, Screen, ScreenTitle } from '@/components/ui';
-import { useProfile } from '@/lib/sync/hooks';
+import { ActionCard, Button, HouseIllustration, Screen, Text, TextButton } from '@/components/ui';
+import { listDayItems } from '@/features/calendars/agenda/agenda';
+import { useUpcomingAgenda } from '@/features/calendars/agenda/useAgenda';
+import { useNow } from '@/lib/runtime';
+import { useProfile, useSync, useTable } from '@/lib/sync/hooks';
+
+import { DayAgenda } from './DayAgenda';
+import { InboxSection } from './InboxSection';
+import { TodayHeader } from './TodayHeader';
+import { useDrives } from './useDrives';
+import { countInboxItems, useInbox } from './useInbox';
 
 export function TodayScreen(): ReactElement {
+  const now = useNow();
+  const sync = useSync();
+  const { id: userId } = useProfile();
+  const agenda = useUpcomingAgenda(useDrives());
+  const inbox = useInbox(agenda.overlaps);
+  const hasCalendar = useTable('calendarSource').size > 0;
+  const hasCircle = useTable('circle').size > 0;
+
+  const tomorrow = addDays(now, 1);
+  const hasAgenda = hasCalendar || agenda.entries.length > 0;
+  const refreshEverything = (): Promise<boolean> => sync.synchronize();
+
   return (
-    <Screen>
-      <ScreenTitle title={`Hi, ${useProfile().displayName}`} />
-      <OfflineBanner />
-      <HouseIllustration width={240} />
+    <Screen onRefresh={refreshEverything}>
+      <View className="gap-2.5">
+        <TodayHeader />
+        <OfflineBanner />
+      </View>
+      {countInboxItems(inbox) > 0 ? (
+        <InboxSection inbox={inbox} />
+      ) : (
+        <AllClear isFirstRun={!hasAgenda} stepCount={Number(!hasCalendar) + Number(!hasCircle)} />
+      )}
+      {hasAgenda && (
+        <>
+          <DayAgenda
+            title="Today"
+            day={now}
+            items={listDayItems(agenda, now, userId)}
+            accessory={<TextButton label="Calendar" onPress={() => router.push('/calendar')} />}
+          />
+          <DayAgenda
+            title="Tomorrow"
+            day={tomorrow}
+            items={listDayItems(agenda, tomorrow, userId)}
+          />
+        </>
+      )}
+      {!hasCalendar && <FirstSteps hasCircle={hasCircle} />}
+      {hasCalendar && (
+        <Button
+          variant="ghost"
+          icon="refresh"
+          label="Refresh calendars"
+          onPress={refreshEverything}
+          className="self-center"
+        />
+      )}
     </Screen>
+  );
+}
+
+function AllClear({
+  isFirstRun,
+  stepCount,
+}: {
+  isFirstRun: boolean;
+  stepCount: number;
+}): ReactElement {
+  return (
+    <View className={isFirstRun ? 'pt-4' : ''}>
+      <HouseIllustration width={isFirstRun ? 240 : 170} />
+      <Text variant="section" className="pt-4 text-center">
+        Nothing needs you right now.
+      </Text>
+      {isFirstRun && (
+        <Text color="foreground-muted" className="text-center">
+          {stepCount > 1 ? 'Two small steps' : 'One small step'}, whenever you like.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function FirstSteps({ hasCircle }: { hasCircle: boolean }): ReactElement {
+  return (
+    <View className="gap-2.5">
+      <ActionCard
+        icon="calendar-outline"
+        tint="green"
+        title="Add your first calendar"
+        description="From this phone, school or a team"
+        onPress={() => router.push('/calendars')}
+      />
+      {!hasCircle && (
+        <ActionCard
+          icon="people-outline"
+          tint="pink"
+          title="Create a circle"
+          description="The people you share the load with"
+          onPress={() => router.push('/circles/new')}
+        />
+      )}
+    </View>
   );
 }

@@ -1,0 +1,33 @@
+import type { InboxItem } from '@/components/InboxCard';
+import { OverlapCard } from '@/features/calendars/agenda/OverlapCard';
+import type { Overlap } from '@/features/calendars/agenda/overlaps';
+
+/** The decisions that wait on the user, in the order in which Today shows them. */
+export interface Inbox {
+  rides: InboxItem[];
+  invites: InboxItem[];
+  overlaps: InboxItem[];
+  dueItems: InboxItem[];
+}
+
+function sortItems(...itemLists: InboxItem[][]): InboxItem[] {
+  return itemLists.flat().sort((first, second) => first.sortTime - second.sortTime);
+}
+
+export function countInboxItems({ rides, invites, overlaps, dueItems }: Inbox): number {
+  return rides.length + invites.length + overlaps.length + dueItems.length;
+}
+
+export function useInbox(overlaps: Overlap[]): Inbox {
+  return {
+    rides: sortItems(),
+    invites: sortItems(),
+    overlaps: overlaps.map((overlap) => ({
+      key: overlap.key,
+      sortTime: overlap.startTime,
+      layout: 'tile',
+      card: <OverlapCard overlap={overlap} />,
+    })),
+    dueItems: sortItems(),
+  };
+}
