@@ -25,6 +25,12 @@ class Link:
     url: str
 
 
+@dataclass(frozen=True)
+class ListItem:
+    title: str
+    detail: str
+
+
 def render_page(template_path: str, *, status_code: int = 200, **values: object) -> HTMLResponse:
     """Renders `template_path`, relative to the `porchlight` package, as an uncached page.
 
@@ -53,6 +59,8 @@ def compose_email(
     subject: str,
     heading: str,
     paragraphs: Sequence[str],
+    label: str | None = None,
+    items: Sequence[ListItem] = (),
     code: str | None = None,
     link: Link | None = None,
     footer: str,
@@ -60,7 +68,15 @@ def compose_email(
     """Builds the text and HTML parts of an email. Every argument is plain text."""
     link_text = f"{link.label}: {link.url}" if link else None
     html = _environment.get_template("core/templates/email.html").render(
-        heading=heading, paragraphs=paragraphs, code=code, link=link, footer=footer
+        label=label,
+        heading=heading,
+        paragraphs=paragraphs,
+        items=items,
+        code=code,
+        link=link,
+        footer=footer,
     )
-    text = "\n\n".join(filter(None, [heading, *paragraphs, code, link_text, footer]))
+    item_texts = [f"{item.title}\n{item.detail}".strip() for item in items]
+    blocks = [label, heading, *paragraphs, *item_texts, code, link_text, footer]
+    text = "\n\n".join(filter(None, blocks))
     return Email(to=to, subject=subject, text=text, html=html)
