@@ -130,6 +130,16 @@ class Transaction:
         self.require_scopes([scope_id])
         self._changed_tables.setdefault(scope_id, set())
 
+    def insert_rows(
+        self, model: type[SyncedRow], scope_id: UUID, rows: Iterable[dict[str, Any]]
+    ) -> None:
+        """Inserts many rows without building ORM objects. Each of `rows` has the same keys."""
+        self.require_scopes([scope_id])
+        stamp = {"scope_id": scope_id, "version": self._next_versions[scope_id]}
+        if stamped_rows := [row | stamp for row in rows]:
+            self.session.connection().execute(insert(model), stamped_rows)
+            self._record_change(scope_id, get_table_name(model))
+
     def commit(self) -> None:
         self.session.flush()
         for scope_id, table_names in self._changed_tables.items():
