@@ -1,19 +1,31 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import {
   Avatar,
   Button,
-  IconBadge,
+  Icon,
   ListRow,
   RowGroup,
   Sheet,
+  type IconName,
   type SheetProps,
 } from '@/components/ui';
 
+import { AddPersonForm } from './AddPersonForm';
 import { getPersonLabel, type Person } from './people';
-import { useScopePeople } from './usePeople';
+import { useCirclePeople } from './useCircles';
 
-interface PersonPickerSheetProps extends Omit<SheetProps, 'children'> {
+/** What `isEligible` is asked about, to decide whether a tracked person can be added. */
+const NEW_TRACKED_PERSON: Person = {
+  id: '',
+  name: '',
+  color: 'green',
+  isMe: false,
+  hasAccount: false,
+};
+
+interface PersonListProps extends Pick<SheetProps, 'onClose'> {
   /** The scope of the row that will name the person: a circle's id, or the user's. */
   scopeId: string;
   /** `single` closes the sheet on a choice. */
@@ -22,25 +34,42 @@ interface PersonPickerSheetProps extends Omit<SheetProps, 'children'> {
   onChange(personIds: string[]): unknown;
   /** Adds a row that selects nobody, such as "Anyone". */
   nobodyLabel?: string;
+  /** "Add someone" is offered only if this accepts a new tracked person. */
   isEligible?(person: Person): boolean;
   describePerson?(person: Person): string | undefined;
 }
 
+type PersonPickerSheetProps = PersonListProps & Omit<SheetProps, 'children'>;
+
 export function PersonPickerSheet({
+  isOpen,
+  title,
+  subtitle,
+  ...listProps
+}: PersonPickerSheetProps): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} onClose={listProps.onClose} title={title} subtitle={subtitle}>
+      <PersonList {...listProps} />
+    </Sheet>
+  );
+}
+
+function PersonList({
   scopeId,
   mode,
   selectedIds,
   onChange,
+  onClose,
   nobodyLabel,
   isEligible = () => true,
   describePerson,
-  ...sheetProps
-}: PersonPickerSheetProps): ReactElement {
-  const people = useScopePeople(scopeId).filter(isEligible);
+}: PersonListProps): ReactElement {
+  const people = useCirclePeople(scopeId).filter(isEligible);
+  const [isAdding, setIsAdding] = useState(false);
   const role = mode === 'single' ? 'radio' : 'checkbox';
 
   function selectPeople(personIds: string[]): unknown {
-    if (mode === 'single') sheetProps.onClose();
+    if (mode === 'single') onClose();
     return onChange(personIds);
   }
 
@@ -50,8 +79,23 @@ export function PersonPickerSheet({
     return selectPeople(selectedIds.includes(personId) ? otherIds : [...otherIds, personId]);
   }
 
+  if (isAdding) {
+    return (
+      <>
+        <AddPersonForm
+          scopeId={scopeId}
+          onAdded={(personId) => {
+            setIsAdding(false);
+            return togglePerson(personId);
+          }}
+        />
+        <Button variant="ghost" label="Back to the list" onPress={() => setIsAdding(false)} />
+      </>
+    );
+  }
+
   return (
-    <Sheet {...sheetProps}>
+    <>
       <RowGroup>
         {people.map((person) => (
           <ListRow
@@ -66,13 +110,29 @@ export function PersonPickerSheet({
         {nobodyLabel && (
           <ListRow
             title={nobodyLabel}
-            leading={<IconBadge icon="people-outline" />}
+            leading={<IconAvatar icon="people-outline" />}
             selection={{ role, isSelected: selectedIds.length === 0 }}
             onPress={() => selectPeople([])}
           />
         )}
+        {isEligible(NEW_TRACKED_PERSON) && (
+          <ListRow
+            title="Add someone"
+            titleColor="primary"
+            leading={<IconAvatar icon="add" />}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
       </RowGroup>
-      {mode === 'multiple' && <Button size="large" label="Done" onPress={sheetProps.onClose} />}
-    </Sheet>
+      {mode === 'multiple' && <Button size="large" label="Done" onPress={onClose} />}
+    </>
+  );
+}
+
+function IconAvatar({ icon }: { icon: IconName }): ReactElement {
+  return (
+    <View className="h-9 w-9 items-center justify-center rounded-full bg-surface-inset">
+      <Icon name={icon} size={18} color="foreground-muted" />
+    </View>
   );
 }

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { ChoiceChips, Field } from '@/components/ui';
-import { useProfile, useRows } from '@/lib/sync/hooks';
-import { formatList } from '@/utils/text';
+import { Button, Chip, Field } from '@/components/ui';
+import { useProfile } from '@/lib/sync/hooks';
 
+import { formatPeople } from './circles';
+import { NewCircleSheet } from './NewCircleSheet';
+import { useCircles } from './useCircles';
 import { useScopePeople } from './usePeople';
 
 interface SharingFieldProps {
@@ -24,25 +27,43 @@ export function SharingField({
   error,
 }: SharingFieldProps): ReactElement {
   const { id: userId } = useProfile();
-  const circles = [...useRows('circle')].sort((first, second) =>
-    first.name.localeCompare(second.name),
-  );
-  const otherNames = useScopePeople(scopeId ?? userId)
-    .filter((person) => person.hasAccount && !person.isMe)
-    .map((person) => person.name);
+  const circles = useCircles();
+  const readers = useScopePeople(scopeId ?? userId).filter((person) => person.hasAccount);
+  const [isCreatingCircle, setIsCreatingCircle] = useState(false);
 
-  const options = [
-    ...(canBePrivate ? [{ value: userId, label: 'Just me' }] : []),
-    ...circles.map((circle) => ({ value: circle.id, label: circle.name })),
-  ];
+  const scopes = canBePrivate ? [{ id: userId, name: 'Just me' }, ...circles] : circles;
   const hint =
-    scopeId === userId || otherNames.length === 0
+    scopeId === userId || readers.length <= 1
       ? 'Only you will see this.'
-      : `${formatList(['You', ...otherNames])} will see this.`;
+      : `${formatPeople(readers)} will see this.`;
 
   return (
     <Field label={label} hint={scopeId === null ? undefined : hint} error={error}>
-      <ChoiceChips label={label} options={options} value={scopeId ?? ''} onChange={onChange} />
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+        {scopes.map(({ id, name }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            isSelected={id === scopeId}
+            onPress={() => onChange(id)}
+            className="max-w-full"
+          />
+        ))}
+        {(circles.length === 0 || !canBePrivate) && (
+          <Button
+            variant="ghost"
+            icon="add"
+            label="New circle"
+            onPress={() => setIsCreatingCircle(true)}
+          />
+        )}
+      </View>
+      <NewCircleSheet
+        isOpen={isCreatingCircle}
+        onClose={() => setIsCreatingCircle(false)}
+        onCreated={onChange}
+      />
     </Field>
   );
 }

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { ActionSheet, ConfirmSheet, IconButton, Sheet } from '@/components/ui';
+import { hasOwnHousehold, MAX_HOUSEHOLD_SEATS, type Circle } from '@/features/people/circles';
+import { useCirclePeople, useCircles } from '@/features/people/useCircles';
+import { useOwnPerson } from '@/features/people/useOwnPerson';
+import { buildUpdate } from '@/lib/sync/edits';
+import { useSync } from '@/lib/sync/hooks';
+
+import { DeleteCircleSheet } from './DeleteCircleSheet';
+import { NameForm } from './NameForm';
+import { RemoveMemberSheet } from './RemoveMemberSheet';
+import { TransferOwnershipSheet } from './TransferOwnershipSheet';
+
+type SheetName = 'menu' | 'rename' | 'household' | 'transfer' | 'leave' | 'delete';
+
+export function CircleMenu({ circle }: { circle: Circle }): ReactElement {
+  const sync = useSync();
+  const ownPerson = useOwnPerson();
+  const ownsHousehold = hasOwnHousehold(useCircles(), ownPerson.id);
+  const hasSuccessor = useCirclePeople(circle.id).some((each) => each.hasAccount && !each.isMe);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const isOwner = circle.ownerId === ownPerson.id;
+
+  const getSheetProps = (name: SheetName): { isOpen: boolean; onClose(): void } => ({
+    isOpen: openSheet === name,
+    onClose: () => setOpenSheet(null),
+  });
+
+  async function renameCircle(name: string): Promise<void> {
+    await sync.enqueue(buildUpdate('circle', circle.id, { name }));
+    setOpenSheet(null);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Circle options"
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        {...getSheetProps('menu')}
+        title={circle.name}
+        actions={[
+          isOwner && {
+            icon: 'pencil-outline',
+            label: 'Rename',
+            onPress: () => setOpenSheet('rename'),
+          },
+          isOwner &&
+            (circle.isHousehold || !ownsHousehold) && {
+              icon: 'home-outline',
+              label: circle.isHousehold ? 'Not my household' : 'Make it my household',
+              onPress: () => setOpenSheet('household'),
+            },
+          isOwner &&
+            hasSuccessor && {
+              icon: 'swap-horizontal-outline',
+              label: 'Transfer ownership',
+              description: 'Do this first if you want to leave',
+              onPress: () => setOpenSheet('transfer'),
+            },
+          {
+            icon: isOwner ? 'trash-outline' : 'exit-outline',
+            label: isOwner ? 'Delete circle' : 'Leave circle',
+            isDestructive: true,
+            onPress: () => setOpenSheet(isOwner ? 'delete' : 'leave'),
+          },
+        ]}
+      />
+      <Sheet {...getSheetProps('rename')} title="Rename circle">
+        <NameForm label="Circle name" initialName={circle.name} onSave={renameCircle} />
+      </Sheet>
+      <ConfirmSheet
+        {...getSheetProps('household')}
+        title={circle.isHousehold ? 'Not your household?' : 'Make it your household?'}
+        message={
+          circle.isHousehold
+            ? 'Everyone and everything stays in the circle, but its members stop sharing your plan.'
+            : `A household holds up to ${MAX_HOUSEHOLD_SEATS} people with accounts, who share your plan.`
+        }
+        confirmLabel={circle.isHousehold ? 'Make it an ordinary circle' : 'Make it my household'}
+        isDestructive={false}
+        onConfirm={() =>
+          sync.enqueue(buildUpdate('circle', circle.id, { isHousehold: !circle.isHousehold }))
+        }
+      />
+      <TransferOwnershipSheet {...getSheetProps('transfer')} circle={circle} />
+      <RemoveMemberSheet
+        {...getSheetProps('leave')}
+        circle={circle}
+        person={ownPerson}
+        onRemoving={() => router.dismissTo('/family')}
+      />
+      <DeleteCircleSheet {...getSheetProps('delete')} circle={circle} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { Fragment, useState, type ReactElement } from 'react';
+
+import { Section, TextButton, TileGrid } from '@/components/ui';
+import { listUnansweredInvites } from '@/features/people/invites';
+import { useNow } from '@/lib/runtime';
+import { useRows } from '@/lib/sync/hooks';
+
+import { ReceivedInviteCard } from './ReceivedInviteCard';
+import { useWaitingItems } from './useWaitingItems';
+
+/** Collapsed to the invites, or else to one decision, so that the circles stay in view. */
+export function WaitingSection(): ReactElement | null {
+  const invites = listUnansweredInvites(useRows('receivedInvite'), useNow());
+  const items = useWaitingItems();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (invites.length + items.length === 0) return null;
+
+  const collapsedCount = invites.length > 0 ? 0 : 1;
+  const visibleItems = isExpanded ? items : items.slice(0, collapsedCount);
+  const tiles = visibleItems.filter((item) => item.layout === 'tile');
+
+  return (
+    <Section
+      title="Waiting on you"
+      accessory={
+        items.length > collapsedCount && (
+          <TextButton
+            label={isExpanded ? 'Show less' : `${items.length - collapsedCount} more`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )
+      }
+    >
+      {invites.map((invite) => (
+        <ReceivedInviteCard key={invite.id} invite={invite} />
+      ))}
+      {visibleItems
+        .filter((item) => item.layout === 'wide')
+        .map(({ key, card }) => (
+          <Fragment key={key}>{card}</Fragment>
+        ))}
+      {tiles.length > 0 && (
+        <TileGrid>
+          {tiles.map(({ key, card }) => (
+            <Fragment key={key}>{card}</Fragment>
+          ))}
+        </TileGrid>
+      )}
+    </Section>
+  );
+}
