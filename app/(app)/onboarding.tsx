@@ -1,1 +1,1 @@
-export { TodayScreen as default } from '@/features/today/TodayScreen';
+export { OnboardingScreen as default } from '@/features/onboarding/OnboardingScreen';

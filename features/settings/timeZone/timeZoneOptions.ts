@@ -35,6 +35,11 @@ export function formatZoneOffset(name: string, now: Date): string {
   return `GMT${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
 }
 
+/** `New York · GMT−5` */
+export function formatTimeZone(name: string, now: Date): string {
+  return `${describeTimeZone(name).city} · ${formatZoneOffset(name, now)}`;
+}
+
 /**
  * Lists the zones in whose IANA name, region or country every word of `query` starts a word:
  * `pinnedNames`, then matches by city alphabetically, then the others by population.

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ActionCard, Button, HouseIllustration, Notice, StepScreen } from '@/components/ui';
+import { useRows } from '@/lib/sync/hooks';
+import { formatList } from '@/utils/text';
+
+import type { OnboardingStepProps } from './OnboardingStepProps';
+
+export function CalendarsStep({ progress, onDone }: OnboardingStepProps): ReactElement {
+  const labels = useRows('calendarSource').map((source) => source.label);
+  const hasSources = labels.length > 0;
+
+  return (
+    <StepScreen
+      {...progress}
+      title="Bring your calendars together"
+      subtitle="Yours, school’s, the team’s. Porchlight reads them and never changes them."
+      footer={
+        <Button
+          size="large"
+          variant={hasSources ? 'primary' : 'secondary'}
+          label={hasSources ? 'Continue' : 'Skip for now'}
+          onPress={onDone}
+        />
+      }
+    >
+      <HouseIllustration width={220} />
+      {hasSources && (
+        <Notice
+          tint="green"
+          icon="checkmark-circle-outline"
+          lead="Added:"
+          message={formatList(labels)}
+        />
+      )}
+      <ActionCard
+        icon="calendar-outline"
+        tint="green"
+        title="Add a calendar"
+        description="From this phone, school or a team"
+        onPress={() => router.push('/calendars')}
+      />
+    </StepScreen>
+  );
+}
