@@ -1,8 +1,13 @@
+from functools import partial
+
 import pytest
 
+from porchlight.workflows.delete_account import delete_account
 from tests.carpools.support import (
+    advance_clock_to,
     answer_leg,
     build_season,
+    dump_database,
     list_emails,
     list_nudges,
     parse_local_time,
@@ -190,3 +195,15 @@ def test_series_without_riders_still_syncs_and_adds_no_dates(team, dana, priya):
 
     assert dana.list_rows("carpoolSeries")[0]["riderIds"] == []
     assert len(team.list_carpools()) == 1
+
+
+def test_deleted_account_leaves_no_trace_in_rides(server, team, dana, sam):
+    team.create_series(build_season(2))
+    answer_leg(sam, team.list_legs()[0], "claim")
+    sam.send_request("POST", "/ride-feed")
+    advance_clock_to(server, "03-11 22:00")
+    dana.send_request("POST", f"/legs/{team.list_legs()[2]['id']}/nudges", {"personId": sam.id})
+
+    sam.run_transaction(partial(delete_account, new_owner_ids={}))
+
+    assert sam.id not in dump_database(server)
