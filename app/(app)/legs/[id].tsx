@@ -1,0 +1,1 @@
+export { LegRedirect as default } from '@/features/carpools/LegRedirect';
