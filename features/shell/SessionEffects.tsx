@@ -1,4 +1,7 @@
+import { useNudgeDelivery } from '@/features/today/nudges/useNudgeDelivery';
+
 /** The work that features do for as long as someone is signed in, whichever screen is open. */
 export function SessionEffects(): null {
+  useNudgeDelivery();
   return null;
 }

@@ -1,9 +1,12 @@
+import { reconcileNudges } from '@/features/today/nudges/reconcileNudges';
 import type { Runtime } from '@/lib/runtime';
 
 /** Runs when the system wakes the app, possibly with no screen mounted. */
-export async function runBackgroundRefresh({ sessions }: Runtime): Promise<void> {
+export async function runBackgroundRefresh(runtime: Runtime): Promise<void> {
+  const { sessions } = runtime;
   await sessions.restore();
   const { session } = sessions.store.getState();
   if (!session) return;
   await session.sync.synchronize();
+  await reconcileNudges(runtime);
 }

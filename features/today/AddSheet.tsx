@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ActionCard, Sheet, Text, TileGrid, type IconName, type SheetProps } from '@/components/ui';
 import type { Tint } from '@/constants/theme';
+import { QuickAddForm } from '@/features/tasks/QuickAddForm';
 
 const STARTERS: { title: string; icon: IconName; tint: Tint; href: Href }[] = [
   { title: 'Event', icon: 'calendar-outline', tint: 'pink', href: '/events/new' },
@@ -18,6 +19,7 @@ export function AddSheet({
 }: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="What’s on your mind?">
+      <QuickAddForm onDone={onClose} />
       <View className="gap-2">
         <Text variant="label" className="px-1">
           Or start

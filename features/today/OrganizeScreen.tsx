@@ -4,6 +4,9 @@ import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ChoiceChips, IconButton, Screen, ScreenTitle } from '@/components/ui';
+import { formatQuietHours } from '@/features/nudges/formatQuietHours';
+import { TasksPane } from '@/features/tasks/TasksPane';
+import { useProfile } from '@/lib/sync/hooks';
 
 const PANES = [
   { value: 'tasks', label: 'Tasks' },
@@ -13,10 +16,12 @@ const PANES = [
 
 export function OrganizeScreen(): ReactElement {
   const { pane = 'tasks' } = useLocalSearchParams<{ pane?: string }>();
+  const profile = useProfile();
   const header = (
     <View className="gap-2.5">
       <ScreenTitle
         title="Organize"
+        overline={`Quiet hours ${formatQuietHours(profile)}`}
         accessory={
           <IconButton
             icon="moon-outline"
@@ -35,5 +40,6 @@ export function OrganizeScreen(): ReactElement {
       <OfflineBanner />
     </View>
   );
+  if (pane === 'tasks') return <TasksPane header={header} />;
   return <Screen>{header}</Screen>;
 }
