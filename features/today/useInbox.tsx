@@ -1,6 +1,7 @@
 import type { InboxItem } from '@/components/InboxCard';
 import { OverlapCard } from '@/features/calendars/agenda/OverlapCard';
 import type { Overlap } from '@/features/calendars/agenda/overlaps';
+import { useTaskInboxItems } from '@/features/tasks/useTaskInboxItems';
 
 /** The decisions that wait on the user, in the order in which Today shows them. */
 export interface Inbox {
@@ -28,6 +29,6 @@ export function useInbox(overlaps: Overlap[]): Inbox {
       layout: 'tile',
       card: <OverlapCard overlap={overlap} />,
     })),
-    dueItems: sortItems(),
+    dueItems: sortItems(useTaskInboxItems()),
   };
 }
