@@ -80,20 +80,19 @@ def _add_events(
     additions: Sequence[tuple[UploadedOccurrence, StoredRow | None]],
 ) -> set[UUID]:
     """An occurrence paired with an absent event gets that event's id and people back."""
-    events = [
-        Event(
-            id=absent_row.id if absent_row else uuid4(),
-            person_ids=absent_row.person_ids if absent_row else None,
-            scope_id=source.scope_id,
-            source_id=source.id,
+    rows = [
+        {
             **dict(occurrence),
-        )
+            "id": absent_row.id if absent_row else uuid4(),
+            "person_ids": absent_row.person_ids if absent_row else None,
+            "source_id": source.id,
+        }
         for occurrence, absent_row in additions
     ]
-    transaction.session.add_all(events)
+    transaction.insert_rows(Event, source.scope_id, rows)
     if restored_ids := [absent_row.id for _, absent_row in additions if absent_row]:
         transaction.session.exec(delete(AbsentEvent).where(col(AbsentEvent.id).in_(restored_ids)))
-    return {event.id for event in events}
+    return {row["id"] for row in rows}
 
 
 def _update_events(transaction: Transaction, updates: dict[UUID, UploadedOccurrence]) -> None:

@@ -1,0 +1,1 @@
+export { EditSourceScreen as default } from '@/features/calendars/sources/EditSourceScreen';

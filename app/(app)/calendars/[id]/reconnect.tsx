@@ -1,0 +1,1 @@
+export { ReconnectScreen as default } from '@/features/calendars/connect/ReconnectScreen';
