@@ -14,10 +14,10 @@ export function HealthStep({ progress, onDone }: OnboardingStepProps): ReactElem
       subtitle="With your step count, a fitness nudge skips the days you don’t need it."
       footer={<Button size="large" label="Finish" onPress={onDone} />}
     >
-      <HealthExplanation />
       <RowGroup>
         <HealthRow />
       </RowGroup>
+      <HealthExplanation />
     </StepScreen>
   );
 }

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button, FormTextField, StepScreen, Text, TextButton } from '@/components/ui';
+import { SignOutSheet } from '@/features/settings/account/SignOutSheet';
 import { optionalNameSchema, suggestName } from '@/features/settings/displayName';
 import { TimeZoneField } from '@/features/settings/timeZone/TimeZoneField';
-import { useRuntime } from '@/lib/runtime';
 import { buildUpdate } from '@/lib/sync/edits';
 import { useProfile, useSync } from '@/lib/sync/hooks';
 import { useAsyncPress } from '@/lib/useAsyncPress';
@@ -17,9 +17,9 @@ import type { OnboardingStepProps } from './OnboardingStepProps';
 const formSchema = z.object({ name: optionalNameSchema });
 
 export function NameStep({ progress, onDone }: OnboardingStepProps): ReactElement {
-  const { sessions } = useRuntime();
   const sync = useSync();
   const profile = useProfile();
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const suggestedName = suggestName(profile.email);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -36,7 +36,7 @@ export function NameStep({ progress, onDone }: OnboardingStepProps): ReactElemen
   return (
     <StepScreen
       {...progress}
-      title="What should we call you?"
+      title="First, your name"
       subtitle="This is how your circles will see you."
       footer={<Button size="large" label="Continue" isBusy={isBusy} onPress={handlePress} />}
     >
@@ -56,8 +56,9 @@ export function NameStep({ progress, onDone }: OnboardingStepProps): ReactElemen
         <Text variant="secondary" className="flex-1">
           Signed in as {profile.email}
         </Text>
-        <TextButton label="Sign out" onPress={() => sessions.signOut()} />
+        <TextButton label="Sign out" onPress={() => setIsSignOutOpen(true)} />
       </View>
+      <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </StepScreen>
   );
 }

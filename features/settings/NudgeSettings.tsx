@@ -29,7 +29,7 @@ export function NudgeSettings(): ReactElement {
         <QuietHoursRow />
         <ListRow
           title="Ride emails"
-          subtitle="Requests and changes reach you with the app closed"
+          subtitle="Requests and changes, even when the app is closed"
           leading={<IconBadge icon="mail-outline" tint="orange" />}
           trailingControl={
             <Switch

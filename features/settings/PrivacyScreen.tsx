@@ -17,12 +17,12 @@ const FACT_GROUPS: FactGroup[] = [
       {
         icon: 'walk-outline',
         title: 'Steps and workouts',
-        text: 'Not the figures, and not even whether you turned this on.',
+        text: 'We can’t see them, or even whether you turned this on.',
       },
       {
         icon: 'document-text-outline',
         title: 'Event notes and guests',
-        text: 'Nor anything from a calendar that you haven’t added.',
+        text: 'The same goes for every calendar that you haven’t added.',
       },
     ],
   },

@@ -57,7 +57,7 @@ export function TimeZoneScreen(): ReactElement {
           icon="globe-outline"
           tint="blue"
           title="No match"
-          message="Try your country or the nearest big city, in English."
+          message="Try your country’s English name, or a zone like Eastern."
         />
       }
       renderItem={({ item: { name, city, country }, index }) => (
