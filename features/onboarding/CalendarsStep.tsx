@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ActionCard, Button, HouseIllustration, Notice, StepScreen } from '@/components/ui';
+import { Button, HouseIllustration, Notice, StepScreen } from '@/components/ui';
+import { AddCalendarTiles } from '@/features/calendars/AddCalendarTiles';
 import { useRows } from '@/lib/sync/hooks';
 import { formatList } from '@/utils/text';
 
@@ -34,13 +34,7 @@ export function CalendarsStep({ progress, onDone }: OnboardingStepProps): ReactE
           message={formatList(labels)}
         />
       )}
-      <ActionCard
-        icon="calendar-outline"
-        tint="green"
-        title="Add a calendar"
-        description="From this phone, school or a team"
-        onPress={() => router.push('/calendars')}
-      />
+      <AddCalendarTiles />
     </StepScreen>
   );
 }
