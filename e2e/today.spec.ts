@@ -1,0 +1,66 @@
+import { expect, test } from './support/fixtures';
+
+const OVERLAP_BUTTON = /^Take a look: Leo has two things/;
+
+test('“It’s fine” dismisses an overlap on the user’s other phone too', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+  const otherPhone = await world.openPhone('Dana');
+  await expect(otherPhone.getButton(OVERLAP_BUTTON)).toBeVisible();
+
+  await phone.getButton(OVERLAP_BUTTON).click();
+  await phone.getButton('It’s fine').click();
+
+  await expect(phone.getButton(OVERLAP_BUTTON)).toBeHidden();
+  await expect(otherPhone.getButton(OVERLAP_BUTTON)).toBeHidden();
+});
+
+test('Undo brings a dismissed overlap back', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+  await phone.getButton(OVERLAP_BUTTON).click();
+  await phone.getButton('It’s fine').click();
+  await expect(phone.getButton(OVERLAP_BUTTON)).toBeHidden();
+
+  await phone.getButton('Undo').click();
+
+  await expect(phone.getButton(OVERLAP_BUTTON)).toBeVisible();
+});
+
+test('an event opens its detail', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+
+  await phone.getButton(/Soccer practice.*Riverside U10/).click();
+
+  await expect(phone.getText('Tomorrow 4:30 PM – 5:30 PM')).toBeVisible();
+  await expect(phone.getText('Riverside Field')).toBeVisible();
+});
+
+test('Today moves on after midnight', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+
+  await world.advanceClock({ days: 1 });
+
+  await expect(phone.getText('Wednesday, March 10')).toBeVisible();
+  await expect(phone.getText('Chess club')).toBeVisible();
+});
+
+test('a restart with the server stopped shows the cached day', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+  await phone.synchronize();
+
+  await world.server.kill();
+  await phone.launch();
+
+  await expect(phone.getText('Early release')).toBeVisible();
+  await expect(phone.getButton(OVERLAP_BUTTON)).toBeVisible();
+  await expect(phone.getText(/^Offline\. Synced 9:4\d AM$/)).toBeVisible();
+});
+
+test('the offline banner goes when the server is back', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+  await world.server.kill();
+  await expect(phone.getText('Offline.')).toBeVisible();
+
+  await world.server.start();
+
+  await expect(phone.getText('Offline.')).toBeHidden({ timeout: 60_000 });
+});
