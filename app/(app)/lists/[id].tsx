@@ -1,0 +1,1 @@
+export { ChecklistRoute as default } from '@/features/checklists/detail/ChecklistScreen';

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, ChoiceChips, Field, TextField } from '@/components/ui';
+import { useNow } from '@/lib/runtime';
+import { formatLongDate } from '@/utils/formatDate';
+
+import { describeInvalidText, normalizeText } from '../itemText';
+import { computeDueAt, formatLeadTime, type DraftItem } from './draftItems';
+import type { Occasion } from './occasion';
+
+const COMMON_LEAD_DAYS = [21, 14, 7, 3, 1, 0];
+
+interface DraftItemFormProps {
+  item: DraftItem;
+  occasion: Occasion;
+  onSave(item: DraftItem): void;
+}
+
+export function DraftItemForm({ item, occasion, onSave }: DraftItemFormProps): ReactElement {
+  const now = useNow();
+  const [text, setText] = useState(item.text);
+  const [daysBefore, setDaysBefore] = useState(item.daysBefore);
+  const [error, setError] = useState<string | null>(null);
+  const dueAt = computeDueAt(occasion, daysBefore, now);
+  const leadDays = [...new Set([...COMMON_LEAD_DAYS, item.daysBefore ?? 0])]
+    .filter((days) => computeDueAt(occasion, days, now))
+    .sort((first, second) => second - first);
+
+  function saveItem(): void {
+    const message = describeInvalidText(text, 'Say what needs doing.');
+    setError(message);
+    if (!message) onSave({ ...item, text: normalizeText(text), daysBefore });
+  }
+
+  return (
+    <>
+      <TextField
+        label="Item"
+        multiline
+        submitBehavior="submit"
+        returnKeyType="done"
+        value={text}
+        error={error}
+        onChangeText={setText}
+        onSubmitEditing={saveItem}
+      />
+      {leadDays.length > 0 && (
+        <Field label="When" hint={dueAt ? `Due ${formatLongDate(dueAt)}` : 'No due date'}>
+          <ChoiceChips
+            label="When"
+            options={[null, ...leadDays].map((value) => ({ value, label: formatLeadTime(value) }))}
+            value={dueAt ? daysBefore : null}
+            onChange={setDaysBefore}
+          />
+        </Field>
+      )}
+      <Button size="large" label="Save" onPress={saveItem} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+
+import { ApiError, getUserMessage, NetworkError } from '@/lib/api/errors';
+import type { Schemas } from '@/lib/api/types';
+import { useNow } from '@/lib/runtime';
+import { useSession } from '@/lib/session/SessionContext';
+import { formatIsoDate } from '@/utils/formatDate';
+import { generateId } from '@/utils/generateId';
+import { formatCount } from '@/utils/text';
+
+const ALLOWANCE_QUERY_KEY = ['assistAllowance'];
+/** Longer than the server waits for a model. */
+const DRAFT_TIMEOUT_MS = 90_000;
+
+export interface Drafting {
+  /** Null when the user has no limit, or it is not known yet. */
+  remainingCount: number | null;
+  resetsOn: string | undefined;
+  error: string | null;
+  /** Resolves to null after a failure, which sets `error`. */
+  requestDraft(body: Schemas['DraftRequest']): Promise<Schemas['DraftReply'] | null>;
+}
+
+export function useDrafting(): Drafting {
+  const { api, queryClient } = useSession();
+  const today = formatIsoDate(useNow());
+  const [error, setError] = useState<string | null>(null);
+  // Repeating a request repeats its key, so a draft whose reply was lost is charged once.
+  const keysByRequest = useRef(new Map<string, string>());
+  const { data: allowance, refetch } = useQuery({
+    queryKey: ALLOWANCE_QUERY_KEY,
+    queryFn: () => api.request('post', '/assists', {}),
+  });
+
+  async function requestDraft(
+    body: Schemas['DraftRequest'],
+  ): Promise<Schemas['DraftReply'] | null> {
+    const request = JSON.stringify(body);
+    const idempotencyKey = keysByRequest.current.get(request) ?? generateId();
+    keysByRequest.current.set(request, idempotencyKey);
+    setError(null);
+    try {
+      const options = { body, idempotencyKey, timeoutMs: DRAFT_TIMEOUT_MS };
+      const reply = await api.request('post', '/assists/checklist', options);
+      queryClient.setQueryData(ALLOWANCE_QUERY_KEY, reply.allowance);
+      return reply;
+    } catch (cause) {
+      if (cause instanceof ApiError && cause.body.code === 'no_assists_left') void refetch();
+      setError(
+        cause instanceof NetworkError
+          ? 'Drafting needs a connection. Try again, or write the list yourself.'
+          : getUserMessage(cause),
+      );
+      return null;
+    }
+  }
+
+  const limit = allowance && allowance.resetsOn > today ? allowance.limit : null;
+  const remainingCount = allowance && limit !== null ? Math.max(limit - allowance.used, 0) : null;
+  return { remainingCount, resetsOn: allowance?.resetsOn, error, requestDraft };
+}
+
+/** `19 assists left this month`. Empty for no limit, and for none left, which the button says. */
+export function formatRemainingAssists(remainingCount: number | null): string {
+  return remainingCount ? `${formatCount(remainingCount, 'assist')} left this month` : '';
+}
