@@ -1,3 +1,4 @@
+import { useCalendarRefresh } from '@/features/calendars/useCalendarRefresh';
 import { useStoreReceiptSync } from '@/features/plans/useStoreReceiptSync';
 import { useNudgeDelivery } from '@/features/today/nudges/useNudgeDelivery';
 
@@ -5,5 +6,6 @@ import { useNudgeDelivery } from '@/features/today/nudges/useNudgeDelivery';
 export function SessionEffects(): null {
   useNudgeDelivery();
   useStoreReceiptSync();
+  useCalendarRefresh();
   return null;
 }

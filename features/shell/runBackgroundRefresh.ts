@@ -1,3 +1,4 @@
+import { refreshCalendars } from '@/features/calendars/refreshCalendars';
 import { reconcileNudges } from '@/features/today/nudges/reconcileNudges';
 import type { Runtime } from '@/lib/runtime';
 
@@ -8,5 +9,8 @@ export async function runBackgroundRefresh(runtime: Runtime): Promise<void> {
   const { session } = sessions.store.getState();
   if (!session) return;
   await session.sync.synchronize();
+  await reconcileNudges(runtime);
+  // The system can stop the task at any time, so the slow imports run after the first reconcile.
+  await refreshCalendars(runtime.services, session);
   await reconcileNudges(runtime);
 }
