@@ -3,6 +3,7 @@ import { Redirect, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { RefusedEditsSheet } from '@/components/RefusedEditsSheet';
+import { OpenedInviteSheet } from '@/features/family/OpenedInviteSheet';
 import { useServices, useSessionState } from '@/lib/runtime';
 import { SessionProvider, useSession } from '@/lib/session/SessionContext';
 import { useRow } from '@/lib/sync/hooks';
@@ -45,6 +46,7 @@ function SignedInStack(): ReactElement {
         </Stack.Protected>
       </Stack>
       <RefusedEditsSheet />
+      <OpenedInviteSheet />
       <SessionEffects />
     </BottomSheetModalProvider>
   );
