@@ -31,6 +31,7 @@ class Mutation(ApiModel):
 
 class MutationOutcome(ApiModel):
     id: UUID
+    status_code: int = Field(description="200, or the 4xx status of this mutation’s refusal.")
     error: ErrorBody | None
 
 

@@ -119,3 +119,12 @@ def test_making_a_task_private_takes_it_from_its_assignee(dana, sam, circle_id):
     assert dana.find_row("task", task_id)["assigneeId"] is None
     assert sam.list_rows("task") == sam.list_rows("nudge") == []
     assert len(dana.list_rows("nudge")) == 5
+
+
+def test_refused_mutation_reports_a_4xx_status(dana):
+    values = {"scopeId": dana.id, "title": ""}
+    mutation = dana.build_mutation("task", "create", generate_id(), values)
+
+    response = dana.send_request("POST", "/mutations", {"mutations": [mutation]})
+
+    assert response.json()["results"][0]["statusCode"] == 422
