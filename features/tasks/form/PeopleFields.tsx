@@ -49,15 +49,13 @@ export function PeopleFields({ control, canMove }: PeopleFieldsProps): ReactElem
 
   return (
     <>
-      {people.size > 1 && (
-        <SelectField
-          label="Who’s on it"
-          value={assignee ? getPersonLabel(assignee) : null}
-          placeholder={nobodyLabel}
-          leading={assignee && <Avatar name={assignee.name} color={assignee.color} size="small" />}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      )}
+      <SelectField
+        label="Who’s on it"
+        value={assignee ? getPersonLabel(assignee) : null}
+        placeholder={nobodyLabel}
+        leading={assignee && <Avatar name={assignee.name} color={assignee.color} size="small" />}
+        onPress={() => setIsPickerOpen(true)}
+      />
       {canMove && <SharingField scopeId={scopeId.value} onChange={changeScope} />}
       <PersonPickerSheet
         isOpen={isPickerOpen}
