@@ -46,7 +46,7 @@ export function Text({
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={isHeading ? 1.5 : 2}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: useColors()[color] }, style]}
+      style={[{ color: useColors()[color], fontVariant: ['lining-nums'] }, style]}
       {...props}
     />
   );

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Button, HouseIllustration, Notice, Screen, Text } from '@/components/ui';
 import { useSessionState } from '@/lib/runtime';
 
+import { OAuthButtons } from './oauth/OAuthButtons';
+
 export function WelcomeScreen(): ReactElement {
   const { wasExpired } = useSessionState();
   return (
@@ -18,6 +20,7 @@ export function WelcomeScreen(): ReactElement {
             label="Continue with email"
             onPress={() => router.push('/sign-in')}
           />
+          <OAuthButtons />
           <Text variant="secondary" className="pt-2 text-center">
             No password to remember.
           </Text>

@@ -1,5 +1,6 @@
 import { useCalendarRefresh } from '@/features/calendars/useCalendarRefresh';
 import { useStoreReceiptSync } from '@/features/plans/useStoreReceiptSync';
+import { useDeviceProfileSync } from '@/features/settings/useDeviceProfileSync';
 import { useNudgeDelivery } from '@/features/today/nudges/useNudgeDelivery';
 
 /** The work that features do for as long as someone is signed in, whichever screen is open. */
@@ -7,5 +8,6 @@ export function SessionEffects(): null {
   useNudgeDelivery();
   useStoreReceiptSync();
   useCalendarRefresh();
+  useDeviceProfileSync();
   return null;
 }

@@ -20,13 +20,14 @@ import { formatEntryTime } from '@/features/calendars/agenda/formatEntryTime';
 import { EntryRow, useDismissOverlap } from '@/features/calendars/agenda/OverlapDetails';
 import { formatOverlapTitle } from '@/features/calendars/agenda/overlapWording';
 import { useAgenda, useAgendaInput } from '@/features/calendars/agenda/useAgenda';
+import { EventPeopleField } from '@/features/calendars/EventPeopleField';
+import { EventCarpoolSection } from '@/features/carpools/EventCarpoolSection';
+import { useDrives } from '@/features/carpools/useDrives';
 import { usePeople } from '@/features/people/usePeople';
 import { useNow } from '@/lib/runtime';
 import type { Row } from '@/lib/sync/entities';
 import { useRow } from '@/lib/sync/hooks';
 import { formatLongDate } from '@/utils/formatDate';
-
-import { useDrives } from './useDrives';
 
 const MAX_SHOWN_OVERLAPS = 5;
 
@@ -73,6 +74,8 @@ export function EventScreen(): ReactElement {
         />
       </RowGroup>
       <EventOverlaps event={event} />
+      <EventPeopleField event={event} />
+      <EventCarpoolSection event={event} />
     </Screen>
   );
 }

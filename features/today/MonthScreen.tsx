@@ -20,12 +20,11 @@ import { AgendaRow } from '@/features/calendars/agenda/AgendaRow';
 import { MonthGrid } from '@/features/calendars/agenda/MonthGrid';
 import { filterAgendaByPerson, markDays } from '@/features/calendars/agenda/monthMarks';
 import { useAgenda, useAgendaInput } from '@/features/calendars/agenda/useAgenda';
+import { useDrives } from '@/features/carpools/useDrives';
 import { usePeople } from '@/features/people/usePeople';
 import { useNow } from '@/lib/runtime';
 import { useProfile } from '@/lib/sync/hooks';
 import { formatDate, formatIsoDate, formatLongDate } from '@/utils/formatDate';
-
-import { useDrives } from './useDrives';
 
 const EVERYONE = '';
 /** A month's grid shows up to six days of each neighboring month. */

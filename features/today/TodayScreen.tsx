@@ -7,18 +7,20 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { ActionCard, Button, HouseIllustration, Screen, Text, TextButton } from '@/components/ui';
 import { listDayItems } from '@/features/calendars/agenda/agenda';
 import { useUpcomingAgenda } from '@/features/calendars/agenda/useAgenda';
+import { SourceErrorLine } from '@/features/calendars/SourceErrorLine';
+import { useForcedRefresh } from '@/features/calendars/useForcedRefresh';
+import { useDrives } from '@/features/carpools/useDrives';
 import { useNow } from '@/lib/runtime';
-import { useProfile, useSync, useTable } from '@/lib/sync/hooks';
+import { useProfile, useTable } from '@/lib/sync/hooks';
 
 import { DayAgenda } from './DayAgenda';
 import { InboxSection } from './InboxSection';
 import { TodayHeader } from './TodayHeader';
-import { useDrives } from './useDrives';
 import { countInboxItems, useInbox } from './useInbox';
 
 export function TodayScreen(): ReactElement {
   const now = useNow();
-  const sync = useSync();
+  const refreshCalendars = useForcedRefresh();
   const { id: userId } = useProfile();
   const agenda = useUpcomingAgenda(useDrives());
   const inbox = useInbox(agenda.overlaps);
@@ -27,13 +29,13 @@ export function TodayScreen(): ReactElement {
 
   const tomorrow = addDays(now, 1);
   const hasAgenda = hasCalendar || agenda.entries.length > 0;
-  const refreshEverything = (): Promise<boolean> => sync.synchronize();
 
   return (
-    <Screen onRefresh={refreshEverything}>
+    <Screen onRefresh={() => refreshCalendars()}>
       <View className="gap-2.5">
         <TodayHeader />
         <OfflineBanner />
+        <SourceErrorLine />
       </View>
       {countInboxItems(inbox) > 0 ? (
         <InboxSection inbox={inbox} />
@@ -61,7 +63,7 @@ export function TodayScreen(): ReactElement {
           variant="ghost"
           icon="refresh"
           label="Refresh calendars"
-          onPress={refreshEverything}
+          onPress={() => refreshCalendars()}
           className="self-center"
         />
       )}

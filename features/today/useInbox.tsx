@@ -1,6 +1,8 @@
 import type { InboxItem } from '@/components/InboxCard';
 import { OverlapCard } from '@/features/calendars/agenda/OverlapCard';
 import type { Overlap } from '@/features/calendars/agenda/overlaps';
+import { useRideInboxItems } from '@/features/carpools/useRideInboxItems';
+import { useInviteInboxItems } from '@/features/people/useInviteInboxItems';
 import { useTaskInboxItems } from '@/features/tasks/useTaskInboxItems';
 
 /** The decisions that wait on the user, in the order in which Today shows them. */
@@ -21,8 +23,8 @@ export function countInboxItems({ rides, invites, overlaps, dueItems }: Inbox): 
 
 export function useInbox(overlaps: Overlap[]): Inbox {
   return {
-    rides: sortItems(),
-    invites: sortItems(),
+    rides: sortItems(useRideInboxItems()),
+    invites: sortItems(useInviteInboxItems()),
     overlaps: overlaps.map((overlap) => ({
       key: overlap.key,
       sortTime: overlap.startTime,

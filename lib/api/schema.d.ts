@@ -2294,6 +2294,11 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            /**
+             * Statuscode
+             * @description 200, or the 4xx status of this mutation’s refusal.
+             */
+            statusCode: number;
             error: components["schemas"]["ErrorBody"] | null;
         };
         /** MutationsReply */
