@@ -1,10 +1,10 @@
-import { addDays } from 'date-fns';
+import { addDays, differenceInCalendarDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 
 import { Button, DateTimeField, ListRow, RowGroup, Sheet, Text } from '@/components/ui';
 import { useNow, useServices } from '@/lib/runtime';
 import { useProfile } from '@/lib/sync/hooks';
-import { formatDayAndTime } from '@/utils/formatDate';
+import { formatDayAndTime, formatTime } from '@/utils/formatDate';
 
 import { postponeInstant, setClockTime } from './quietHours';
 import { listSnoozeChoices } from './snoozeChoices';
@@ -38,6 +38,11 @@ export function SnoozeSheet({
       />
     </Sheet>
   );
+}
+
+/** The label of a choice already names today or tomorrow. */
+function formatChoiceTime(until: Date, now: Date): string {
+  return differenceInCalendarDays(until, now) <= 1 ? formatTime(until) : formatDayAndTime(until, now);
 }
 
 interface SnoozeChoicesProps {
@@ -88,7 +93,7 @@ function SnoozeChoices({ dueAt, onChoose }: SnoozeChoicesProps): ReactElement {
         <ListRow
           key={label}
           title={label}
-          trailing={<Text variant="secondary">{formatDayAndTime(until, now)}</Text>}
+          trailing={<Text variant="secondary">{formatChoiceTime(until, now)}</Text>}
           onPress={() => onChoose(until)}
         />
       ))}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Avatar, IconBadge, ListRow, RowGroup, TextButton } from '@/components/ui';
 import { getPersonLabel } from '@/features/people/people';
@@ -75,7 +76,7 @@ export function TaskDetails({ task }: { task: Task }): ReactElement {
           subtitle={recipient && `Nudges go to ${recipient.isMe ? 'you' : recipient.name}`}
           leading={
             assignee ? (
-              <Avatar name={assignee.name} color={assignee.color} size="large" />
+              <View className="w-10 items-center"><Avatar name={assignee.name} color={assignee.color} /></View>
             ) : (
               <IconBadge icon="people-outline" tint="blue" />
             )

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import {
   Button,
@@ -25,22 +25,33 @@ import { useTaskSnooze } from './useTaskSnooze';
 
 export function TaskScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const task = useRow('task', id);
-  return task ? <TaskContent task={task} /> : <MissingScreen noun="task" />;
+  const sync = useSync();
+  // The deleted task stays on this screen while the screen closes.
+  const [deletedTask, setDeletedTask] = useState<Task | null>(null);
+  const task = useRow('task', id) ?? deletedTask;
+  if (!task) return <MissingScreen noun="task" />;
+
+  async function deleteAndLeave(currentTask: Task): Promise<void> {
+    setDeletedTask(currentTask);
+    await deleteTask(sync, currentTask);
+    goBack();
+  }
+
+  return <TaskContent task={task} onDelete={() => deleteAndLeave(task)} />;
 }
 
-function TaskContent({ task }: { task: Task }): ReactElement {
+interface TaskContentProps {
+  task: Task;
+  onDelete(): Promise<void>;
+}
+
+function TaskContent({ task, onDelete }: TaskContentProps): ReactElement {
   const sync = useSync();
   const { clock } = useServices();
   const now = useNow();
   const circle = useRow('circle', task.scopeId);
   const { openSnoozeSheet, snoozeSheet } = useTaskSnooze();
   const repeat = getRepeat(task);
-
-  async function deleteAndLeave(): Promise<void> {
-    goBack();
-    await deleteTask(sync, task);
-  }
 
   async function completeAndLeave(): Promise<void> {
     await completeTask(sync, task, clock.getNow());
@@ -75,7 +86,7 @@ function TaskContent({ task }: { task: Task }): ReactElement {
     <Screen
       topBar={
         <>
-          <IconButton icon="trash-outline" label="Delete task" onPress={deleteAndLeave} />
+          <IconButton icon="trash-outline" label="Delete task" onPress={onDelete} />
           <IconButton
             icon="create-outline"
             label="Edit task"
