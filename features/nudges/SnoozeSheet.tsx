@@ -42,7 +42,9 @@ export function SnoozeSheet({
 
 /** The label of a choice already names today or tomorrow. */
 function formatChoiceTime(until: Date, now: Date): string {
-  return differenceInCalendarDays(until, now) <= 1 ? formatTime(until) : formatDayAndTime(until, now);
+  return differenceInCalendarDays(until, now) <= 1
+    ? formatTime(until)
+    : formatDayAndTime(until, now);
 }
 
 interface SnoozeChoicesProps {

@@ -76,7 +76,9 @@ export function TaskDetails({ task }: { task: Task }): ReactElement {
           subtitle={recipient && `Nudges go to ${recipient.isMe ? 'you' : recipient.name}`}
           leading={
             assignee ? (
-              <View className="w-10 items-center"><Avatar name={assignee.name} color={assignee.color} /></View>
+              <View className="w-10 items-center">
+                <Avatar name={assignee.name} color={assignee.color} />
+              </View>
             ) : (
               <IconBadge icon="people-outline" tint="blue" />
             )

@@ -25,7 +25,7 @@ export function applyFitnessRule(
   { stepStatus, tone, now }: { stepStatus: StepStatus; tone: Tone; now: Date },
 ): Candidate[] {
   const targetsById = new Map(targets.map((target) => [target.id, target]));
-  const replacementIds = new Set<string>();
+  const replacedDayKeys = new Set<string>();
 
   function replaceCandidate(candidate: Candidate): Candidate[] {
     const target = targetsById.get(candidate.targetId);
@@ -35,10 +35,11 @@ export function applyFitnessRule(
     if (stepStatus === 'goal_reached' && isSameDay(candidate.fireAt, now)) return [];
 
     const checkAt = setClockTime(candidate.fireAt, FITNESS_CLOCK_TIME);
-    const id = `fitness/${target.id}/${checkAt.getTime()}`;
-    if (replacementIds.has(id)) return [];
-    replacementIds.add(id);
+    const dayKey = `${target.id}/${checkAt.getTime()}`;
+    if (replacedDayKeys.has(dayKey)) return [];
+    replacedDayKeys.add(dayKey);
     const fireAt = checkAt < target.notBefore ? candidate.fireAt : checkAt;
+    const id = `fitness/${target.id}/${fireAt.getTime()}`;
     return [{ ...candidate, id, fireAt, canCatchUp: false, body: FITNESS_SENTENCES[tone] }];
   }
 

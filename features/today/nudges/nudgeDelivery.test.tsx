@@ -13,7 +13,11 @@ import { reconcileNudges } from './reconcileNudges';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn(), dismissTo: jest.fn() } }));
 
-const TASK = buildTask({ scopeId: USER_ID, ownerId: USER_ID, dueAt: toInstant('2027-03-09T09:00') });
+const TASK = buildTask({
+  scopeId: USER_ID,
+  ownerId: USER_ID,
+  dueAt: toInstant('2027-03-09T09:00'),
+});
 const NUDGE: LocalNudge = {
   id: 'nudge-1',
   fireAt: toInstant('2027-03-09T09:00'),
@@ -39,7 +43,9 @@ describe('reconcileNudges', () => {
 
     await reconcileNudges(runtime);
 
-    expect(await services.push.listScheduled()).toMatchObject([{ fireAt: toInstant('2027-03-09T15:00') }]);
+    expect(await services.push.listScheduled()).toMatchObject([
+      { fireAt: toInstant('2027-03-09T15:00') },
+    ]);
   });
 
   it('does not schedule an unchanged nudge again', async () => {
@@ -73,7 +79,9 @@ describe('handleNudgeResponse', () => {
     await handleNudgeResponse({ action: 'snooze', nudge: NUDGE }, NUDGE_TARGETS, session, NOW);
 
     expect(router.navigate).toHaveBeenCalledWith(`/tasks/${TASK.id}`);
-    expect(session.sync.getRows('task')).toMatchObject([{ snoozedUntil: toInstant('2027-03-09T10:41') }]);
+    expect(session.sync.getRows('task')).toMatchObject([
+      { snoozedUntil: toInstant('2027-03-09T10:41') },
+    ]);
   });
 
   it('ignores a repeated response', async () => {

@@ -1,6 +1,7 @@
 """Stores the nudges that a domain plans for a target."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections import defaultdict
+from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import Any
@@ -60,22 +61,21 @@ def replace_nudges(transaction: Transaction, target: Target, plan: Iterable[Plan
     A nudge that has fired keeps its time, a past one is never created, and notices are untouched.
     A waiting nudge whose new time has passed, because quiet hours now end sooner, fires at once.
     """
-    stored = {
-        nudge.id: nudge
-        for nudge in _list_nudges(transaction, target)
-        if nudge.attempt != NOTICE_ATTEMPT
-    }
-    for planned in plan:
-        nudge_id = _derive_nudge_id(target, planned)
-        nudge = stored.get(nudge_id)
-        if nudge is not None and nudge.fire_at <= transaction.now:
-            stored.pop(nudge_id).scope_id = target.scope_id
-        elif planned.fire_at >= transaction.now:
-            _write_nudge(transaction, target, planned, stored.pop(nudge_id, None))
-        elif nudge is not None and (released := _release_nudge(transaction, planned)):
-            _write_nudge(transaction, target, released, stored.pop(nudge_id))
-    for nudge in stored.values():
-        transaction.session.delete(nudge)
+    replace_nudges_in_bulk(transaction, {target: plan})
+
+
+def replace_nudges_in_bulk(
+    transaction: Transaction, plans: Mapping[Target, Iterable[PlannedNudge]]
+) -> None:
+    """Does `replace_nudges` for each target in `plans`, with one query."""
+    statement = select(Nudge).where(
+        col(Nudge.target_id).in_([target.id for target in plans]), Nudge.attempt != NOTICE_ATTEMPT
+    )
+    stored: defaultdict[tuple[TargetType, UUID], dict[UUID, Nudge]] = defaultdict(dict)
+    for nudge in transaction.session.exec(statement):
+        stored[nudge.target_type, nudge.target_id][nudge.id] = nudge
+    for target, plan in plans.items():
+        _apply_plan(transaction, target, plan, stored[target.type, target.id])
 
 
 def send_notice(
@@ -132,6 +132,25 @@ def delete_recipient_nudges(transaction: Transaction, scope_id: UUID, user_id: U
         transaction.session.delete(nudge)
 
 
+def _apply_plan(
+    transaction: Transaction,
+    target: Target,
+    plan: Iterable[PlannedNudge],
+    stored: dict[UUID, Nudge],
+) -> None:
+    for planned in plan:
+        nudge_id = _derive_nudge_id(target, planned)
+        nudge = stored.get(nudge_id)
+        if nudge is not None and nudge.fire_at <= transaction.now:
+            stored.pop(nudge_id).scope_id = target.scope_id
+        elif planned.fire_at >= transaction.now:
+            _write_nudge(transaction, target, planned, stored.pop(nudge_id, None))
+        elif nudge is not None and (released := _release_nudge(transaction, planned)):
+            _write_nudge(transaction, target, released, stored.pop(nudge_id))
+    for nudge in stored.values():
+        transaction.session.delete(nudge)
+
+
 def _release_nudge(transaction: Transaction, planned: PlannedNudge) -> PlannedNudge | None:
     """Moves `planned` to now. Returns None if it has expired or now is in quiet hours."""
     quiet_hours = QuietHours.from_user(get_user(transaction, planned.recipient_id))
@@ -139,11 +158,6 @@ def _release_nudge(transaction: Transaction, planned: PlannedNudge) -> PlannedNu
     if has_expired or quiet_hours.includes_instant(transaction.now):
         return None
     return replace(planned, fire_at=transaction.now)
-
-
-def _list_nudges(transaction: Transaction, target: Target) -> Sequence[Nudge]:
-    statement = select(Nudge).where(Nudge.target_type == target.type, Nudge.target_id == target.id)
-    return transaction.session.exec(statement).all()
 
 
 def _derive_nudge_id(target: Target, planned: PlannedNudge) -> UUID:
@@ -165,7 +179,10 @@ def _write_nudge(
         "actions": planned.wording.actions,
     }
     if stored is not None:
-        stored.sqlmodel_update(values)
+        # Assigning an attribute is slow, and a replan leaves most of them unchanged.
+        stored.sqlmodel_update(
+            {name: value for name, value in values.items() if getattr(stored, name) != value}
+        )
         return
     transaction.session.add(
         Nudge(

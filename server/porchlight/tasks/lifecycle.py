@@ -17,12 +17,13 @@ def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -
     statement = select(Task).where(
         Task.scope_id == circle_id, or_(Task.assignee_id == person_id, Task.owner_id == person_id)
     )
-    for task in transaction.session.exec(statement).all():
+    tasks = transaction.session.exec(statement).all()
+    for task in tasks:
         if task.assignee_id == person_id:
             task.assignee_id = None
         if task.owner_id == person_id:
             task.owner_id = circle.owner_id
-        replan_task_nudges(transaction, task)
+    replan_task_nudges(transaction, tasks)
 
 
 def replan_user_nudges(transaction: Transaction, user_id: UUID) -> None:
@@ -41,5 +42,4 @@ def replan_user_nudges(transaction: Transaction, user_id: UUID) -> None:
         col(Task.done_at).is_(None),
         func.greatest(Task.due_at, Task.snoozed_until) > transaction.now - MAX_SERIES_DURATION,
     )
-    for task in transaction.session.exec(statement).all():
-        replan_task_nudges(transaction, task)
+    replan_task_nudges(transaction, transaction.session.exec(statement).all())

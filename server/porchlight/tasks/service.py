@@ -52,7 +52,7 @@ def _save_task(transaction: Transaction, task: Task) -> None:
     if task.interval_days != MONTHLY_INTERVAL_DAYS:
         task.repeats_monthly = False
     transaction.session.add(task)
-    replan_task_nudges(transaction, task)
+    replan_task_nudges(transaction, [task])
 
 
 def _check_due_date(task: Task) -> None:
