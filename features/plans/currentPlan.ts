@@ -1,8 +1,6 @@
 import type { Row } from '@/lib/sync/entities';
 import { formatMonthDay } from '@/utils/formatDate';
 
-export const SEAT_LIMIT = 6;
-
 export const PLAN_NAMES: Record<Row<'user'>['plan'], string> = {
   solo: 'Solo',
   household: 'Household',

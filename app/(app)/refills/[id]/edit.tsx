@@ -1,0 +1,1 @@
+export { EditRefillScreen as default } from '@/features/care/refills/RefillFormScreen';

@@ -1,0 +1,1 @@
+export { RefillScreen as default } from '@/features/care/refills/RefillScreen';

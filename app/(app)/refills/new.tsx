@@ -1,0 +1,1 @@
+export { NewRefillScreen as default } from '@/features/care/refills/RefillFormScreen';

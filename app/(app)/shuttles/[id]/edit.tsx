@@ -1,0 +1,1 @@
+export { EditShuttleScreen as default } from '@/features/care/shuttles/ShuttleFormScreen';

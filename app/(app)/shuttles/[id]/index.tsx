@@ -1,0 +1,1 @@
+export { ShuttleScreen as default } from '@/features/care/shuttles/ShuttleScreen';

@@ -1,0 +1,1 @@
+export { NewShuttleScreen as default } from '@/features/care/shuttles/ShuttleFormScreen';

@@ -1,0 +1,65 @@
+import { expect, test } from './support/fixtures';
+
+test('a new refill nudges, waits in the inbox, and is ordered and picked up', async ({ world }) => {
+  const phone = await world.openPhone('Alex', '/care');
+  await phone.grantNotifications();
+  await phone.getButton('Add a refill').click();
+  await phone.getField('Medication').fill('  Eye drops ');
+  await phone.getButton(/^Who it’s for/).click();
+  await phone.getControl('radio', /Ruth/).click();
+  await phone.getButton('Next').click();
+  await phone.getField('Days of supply').fill('7');
+  await phone.getButton('Next').click();
+  await expect(phone.getText('This needs to be fewer days than the supply.')).toBeVisible();
+  await phone.getField('Days of notice').fill('6');
+  await phone.getButton('Next').click();
+  await phone.getButton('Add refill').click();
+  await expect(phone.getText('Eye drops')).toBeVisible();
+  await phone.synchronize();
+
+  await world.setClock('2027-03-10T09:01:00-05:00');
+  await expect
+    .poll(async () => (await phone.listDeliveredNudges()).map(({ title }) => title))
+    .toContain('Ruth’s refill');
+  await phone.getControl('tab', 'Today').click();
+  await phone.getButton('Ordered Eye drops').click();
+  await expect(phone.getText('Refill due')).toBeHidden();
+
+  await world.setClock('2027-03-11T10:00:00-05:00');
+  await phone.getButton('Picked up Eye drops').click();
+  await expect(phone.getText('Picked up. Next refill March 12.')).toBeVisible();
+});
+
+test('undoing a pickup restores the supply', async ({ world }) => {
+  const phone = await world.openPhone('Alex', '/care');
+  await phone.getButton('Picked up Lisinopril').click();
+  await expect(phone.getText(/^30 days left/)).toBeVisible();
+
+  await phone.getButton('Undo').click();
+  await phone.synchronize();
+
+  await expect(phone.getText(/^10 days left/)).toBeVisible();
+});
+
+test('a shuttle added offline reaches a free member’s inbox and is confirmed', async ({
+  world,
+}) => {
+  const alex = await world.openPhone('Alex', '/care');
+  const dana = await world.openPhone('Dana', '/');
+  await alex.setConnected(false);
+  await alex.getButton('Add a shuttle').click();
+  await alex.getField('Appointment').fill('Eye clinic');
+  await alex.pickDateOrTime('Starts date', '2027-03-11');
+  await alex.getButton(/^Who it’s for/).click();
+  await alex.getControl('radio', /Ruth/).click();
+  await alex.getButton('Next').click();
+  await alex.getButton('Add shuttle').click();
+  await expect(alex.getText('Dana hasn’t answered yet')).toBeVisible();
+  await alex.setConnected(true);
+
+  await dana.getButton(/^I’ll drive.*Eye clinic/).click();
+  await expect(alex.getText('Dana is driving')).toBeVisible();
+  await world.advanceClock({ hours: 24 });
+
+  await expect(alex.getText('Confirmed')).toBeVisible();
+});

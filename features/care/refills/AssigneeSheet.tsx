@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import type { SheetProps } from '@/components/ui';
+import { PersonPickerSheet } from '@/features/people/PersonPickerSheet';
+
+interface AssigneeSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  scopeId: string;
+  assigneeId: string | null;
+  onChange(assigneeId: string | null): unknown;
+}
+
+export function AssigneeSheet({
+  assigneeId,
+  onChange,
+  ...pickerProps
+}: AssigneeSheetProps): ReactElement {
+  return (
+    <PersonPickerSheet
+      {...pickerProps}
+      title="Who’ll look after it?"
+      subtitle="They get the reminders."
+      mode="single"
+      nobodyLabel="No one in particular"
+      isEligible={(person) => person.hasAccount}
+      selectedIds={assigneeId ? [assigneeId] : []}
+      onChange={([personId]) => onChange(personId ?? null)}
+    />
+  );
+}

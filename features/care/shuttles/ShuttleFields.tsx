@@ -1,0 +1,149 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { DateTimeField, FormTextField, OptionCard, SelectField } from '@/components/ui';
+import { formatPeople } from '@/features/people/circles';
+import { findPeople } from '@/features/people/people';
+import { PersonPickerSheet } from '@/features/people/PersonPickerSheet';
+import { SharingField } from '@/features/people/SharingField';
+import { usePeople } from '@/features/people/usePeople';
+import type { Row } from '@/lib/sync/entities';
+import { useSync } from '@/lib/sync/hooks';
+
+import { PersonField } from '../PersonField';
+import type { ShuttleValues } from './shuttleSchema';
+
+interface FieldsProps {
+  form: UseFormReturn<ShuttleValues, unknown, ShuttleValues>;
+  isNew: boolean;
+}
+
+export function listAccountHolderIds(
+  members: readonly Row<'circleMember'>[],
+  circleId: string,
+): string[] {
+  return members
+    .filter(({ scopeId, kind }) => scopeId === circleId && kind === 'account')
+    .map(({ personId }) => personId);
+}
+
+export function AppointmentFields({ form, isNew }: FieldsProps): ReactElement {
+  const { control, getValues, setValue } = form;
+  const sync = useSync();
+  const scope = useController({ control, name: 'scopeId' });
+  const patient = useController({ control, name: 'patientId' });
+  const appointment = useController({ control, name: 'appointmentAt' });
+
+  function changeCircle(circleId: string): void {
+    if (circleId === scope.field.value) return;
+    scope.field.onChange(circleId);
+    setValue('patientId', '');
+    setValue('candidateIds', listAccountHolderIds(sync.getRows('circleMember'), circleId));
+  }
+
+  function moveAppointment(appointmentAt: Date): void {
+    const travelTimeMs = Date.parse(appointment.field.value) - Date.parse(getValues('pickupAt'));
+    setValue('pickupAt', new Date(appointmentAt.getTime() - travelTimeMs).toISOString());
+    appointment.field.onChange(appointmentAt.toISOString());
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label="Appointment"
+        placeholder="Cardiology, dentist, physio"
+        returnKeyType="done"
+      />
+      <DateTimeField
+        mode="datetime"
+        label="Starts"
+        value={new Date(appointment.field.value)}
+        onChange={moveAppointment}
+        error={appointment.fieldState.error?.message}
+      />
+      {isNew && (
+        <SharingField
+          label="Circle"
+          canBePrivate={false}
+          scopeId={scope.field.value || null}
+          onChange={changeCircle}
+          error={scope.fieldState.error?.message}
+        />
+      )}
+      {scope.field.value !== '' && (
+        <PersonField
+          scopeId={scope.field.value}
+          personId={patient.field.value}
+          onChange={patient.field.onChange}
+          error={patient.fieldState.error?.message}
+        />
+      )}
+    </>
+  );
+}
+
+export function RideFields({ form: { control }, isNew }: FieldsProps): ReactElement {
+  const scopeId = useWatch({ control, name: 'scopeId' });
+  const pickup = useController({ control, name: 'pickupAt' });
+  const { field: isDriving } = useController({ control, name: 'isDriving' });
+  const candidates = useController({ control, name: 'candidateIds' });
+  const candidatePeople = findPeople(usePeople(), candidates.field.value);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <>
+      <DateTimeField
+        mode="datetime"
+        label="Pickup"
+        value={new Date(pickup.field.value)}
+        onChange={(pickupAt) => pickup.field.onChange(pickupAt.toISOString())}
+        error={pickup.fieldState.error?.message}
+      />
+      <FormTextField
+        control={control}
+        name="pickupText"
+        label="Pickup place"
+        placeholder="Optional: front door, lobby"
+        returnKeyType="done"
+      />
+      {isNew && (
+        <View role="radiogroup" aria-label="Driver" className="gap-2.5">
+          <OptionCard
+            icon="people-outline"
+            title="Ask for a driver"
+            description="The first to say yes drives."
+            isSelected={!isDriving.value}
+            onPress={() => isDriving.onChange(false)}
+          />
+          <OptionCard
+            icon="car-outline"
+            title="I’ll drive"
+            description="Nobody else is asked."
+            isSelected={isDriving.value}
+            onPress={() => isDriving.onChange(true)}
+          />
+        </View>
+      )}
+      {!isDriving.value && (
+        <SelectField
+          label="Who could drive"
+          value={candidatePeople.length > 0 ? formatPeople(candidatePeople) : null}
+          error={candidates.fieldState.error?.message}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
+      <PersonPickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        title="Who could drive?"
+        mode="multiple"
+        scopeId={scopeId}
+        selectedIds={candidates.field.value}
+        onChange={candidates.field.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Row } from '@/lib/sync/entities';
+import { useProfile, useRows } from '@/lib/sync/hooks';
+
+import type { CurrentPlan } from './currentPlan';
+
+export interface Household {
+  circle: Row<'circle'>;
+  /** The account holders, the owner first. */
+  members: Row<'circleMember'>[];
+}
+
+/** The household whose seats `plan` concerns: the one that covers the user, else their own. */
+export function useHousehold(plan: CurrentPlan): Household | null {
+  const { id: userId } = useProfile();
+  const circles = useRows('circle');
+  const members = useRows('circleMember');
+  const isOwnHousehold = plan.kind !== 'seat';
+  const circle = circles.find(
+    ({ isHousehold, ownerId }) => isHousehold && (ownerId === userId) === isOwnHousehold,
+  );
+  if (!circle) return null;
+  return {
+    circle,
+    members: members
+      .filter(({ scopeId, kind }) => scopeId === circle.id && kind === 'account')
+      .sort(
+        (first, second) =>
+          Number(second.role === 'owner') - Number(first.role === 'owner') ||
+          first.name.localeCompare(second.name),
+      ),
+  };
+}
