@@ -78,3 +78,13 @@ test('a cancelled code is explained beside the field', async ({ world }) => {
   await expect(phone.getText('That invite was cancelled. Ask for a new one.')).toBeVisible();
   await expect(phone.getField('Invite code')).toHaveValue(code);
 });
+
+test('Not now moves an invite from Today to the Family tab', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+
+  await phone.getButton('Not now, Swim team parents').click();
+  await expect(phone.getButton('Join Swim team parents')).toBeHidden();
+  await phone.launch('/family');
+
+  await expect(phone.getText('Priya invited you')).toBeVisible();
+});

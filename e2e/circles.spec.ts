@@ -90,3 +90,13 @@ test('deleting a circle asks first, then removes it for everyone', async ({ worl
   const circles = await (await world.getAccount('Priya')).listRows('circle');
   expect(circles.map(({ name }) => name)).toEqual(['Swim team parents']);
 });
+
+test('the sharing field creates and selects a first circle', async ({ world }) => {
+  const phone = await world.openPhone('Kim', '/tasks/new');
+
+  await phone.getButton('New circle').click();
+  await phone.getField('Circle name').fill('The Kims');
+  await phone.getButton('Create circle').click();
+
+  await expect(phone.getControl('radio', 'The Kims')).toBeChecked();
+});

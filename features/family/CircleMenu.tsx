@@ -9,8 +9,8 @@ import { buildUpdate } from '@/lib/sync/edits';
 import { useSync } from '@/lib/sync/hooks';
 
 import { DeleteCircleSheet } from './DeleteCircleSheet';
-import { NameForm } from './NameForm';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
+import { RenameCircleForm } from './RenameCircleForm';
 import { TransferOwnershipSheet } from './TransferOwnershipSheet';
 
 type SheetName = 'menu' | 'rename' | 'household' | 'transfer' | 'leave' | 'delete';
@@ -45,7 +45,7 @@ export function CircleMenu({ circle }: { circle: Circle }): ReactElement {
         title={circle.name}
         actions={[
           isOwner && {
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             label: 'Rename',
             onPress: () => setOpenSheet('rename'),
           },
@@ -71,7 +71,7 @@ export function CircleMenu({ circle }: { circle: Circle }): ReactElement {
         ]}
       />
       <Sheet {...getSheetProps('rename')} title="Rename circle">
-        <NameForm label="Circle name" initialName={circle.name} onSave={renameCircle} />
+        <RenameCircleForm initialName={circle.name} onSave={renameCircle} />
       </Sheet>
       <ConfirmSheet
         {...getSheetProps('household')}

@@ -84,7 +84,7 @@ function MembersSection({ circleId }: { circleId: string }): ReactElement {
               title={getPersonLabel(person)}
               subtitle={joinDetails(
                 member && describeMember(member, people),
-                ...summarizePersonNeeds(needs, person.id),
+                summarizePersonNeeds(needs, person.id)[0],
               )}
               leading={<Avatar name={person.name} color={person.color} />}
               hasChevron

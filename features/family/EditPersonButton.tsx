@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, IconButton, Sheet } from '@/components/ui';
+import { IconButton, Sheet } from '@/components/ui';
 import type { Person } from '@/features/people/people';
 import { buildUpdate } from '@/lib/sync/edits';
-import type { MutationValues } from '@/lib/sync/entities';
 import { useSync } from '@/lib/sync/hooks';
 
-import { ColorField } from './ColorField';
-import { NameForm } from './NameForm';
+import { EditPersonForm, type PersonChanges } from './EditPersonForm';
 import { useMemberships } from './useMemberships';
 
 /** Edits `person` in every circle where the user may. Renders nothing if there is none. */
@@ -15,34 +13,21 @@ export function EditPersonButton({ person }: { person: Person }): ReactElement |
   const sync = useSync();
   const memberships = useMemberships(person.id).filter(({ canManage }) => canManage);
   const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = (): void => setIsOpen(false);
+  const title = `Edit ${person.name}`;
 
-  function updateMembers(values: MutationValues<'circleMember', 'update'>): Promise<void> {
-    return sync.enqueue(
-      ...memberships.map(({ member }) => buildUpdate('circleMember', member.id, values)),
+  async function saveChanges(changes: PersonChanges): Promise<void> {
+    await sync.enqueue(
+      ...memberships.map(({ member }) => buildUpdate('circleMember', member.id, changes)),
     );
-  }
-
-  async function saveName(name: string): Promise<void> {
-    if (name !== person.name) await updateMembers({ name });
-    closeSheet();
+    setIsOpen(false);
   }
 
   if (memberships.length === 0) return null;
   return (
     <>
-      <IconButton
-        icon="pencil-outline"
-        label={`Edit ${person.name}`}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={`Edit ${person.name}`}>
-        <ColorField person={person} onChange={(color) => updateMembers({ color })} />
-        {person.hasAccount ? (
-          <Button size="large" label="Done" onPress={closeSheet} />
-        ) : (
-          <NameForm label="Name" initialName={person.name} onSave={saveName} />
-        )}
+      <IconButton icon="create-outline" label={title} onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
+        <EditPersonForm person={person} onSave={saveChanges} />
       </Sheet>
     </>
   );

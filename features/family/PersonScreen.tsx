@@ -17,7 +17,8 @@ import { joinDetails } from '@/utils/text';
 import { EditPersonButton } from './EditPersonButton';
 import { MembershipRow } from './MembershipRow';
 import { NeedRows } from './NeedRows';
-import { summarizePersonNeeds } from './needSummaries';
+import { sortNeeds, summarizePersonNeeds } from './needSummaries';
+import { UpcomingSection } from './UpcomingSection';
 import { useMemberships } from './useMemberships';
 import { useNeeds } from './useNeeds';
 
@@ -25,7 +26,7 @@ export function PersonScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const person = usePeople().get(id);
   const memberships = useMemberships(id);
-  const needs = useNeeds().filter((need) => need.personId === id);
+  const needs = sortNeeds(useNeeds().filter((need) => need.personId === id));
   if (!person) return <MissingScreen noun="person" />;
 
   const isLastSharedCircle = memberships.length === 1 && !person.isMe;
@@ -46,6 +47,7 @@ export function PersonScreen(): ReactElement {
           <Notice tint="green" icon="sunny-outline" lead="All set." message="Nothing is open." />
         )}
       </Section>
+      <UpcomingSection personId={id} />
       {memberships.length > 0 && (
         <Section title="Circles">
           <RowGroup>

@@ -8,15 +8,18 @@ import { useRows } from '@/lib/sync/hooks';
 import { ReceivedInviteCard } from './ReceivedInviteCard';
 import { useWaitingItems } from './useWaitingItems';
 
+const PAGE_SIZE = 12;
+
 /** Collapsed to the invites, or else to one decision, so that the circles stay in view. */
 export function WaitingSection(): ReactElement | null {
   const invites = listUnansweredInvites(useRows('receivedInvite'), useNow());
   const items = useWaitingItems();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [pageCount, setPageCount] = useState(0);
   if (invites.length + items.length === 0) return null;
 
   const collapsedCount = invites.length > 0 ? 0 : 1;
-  const visibleItems = isExpanded ? items : items.slice(0, collapsedCount);
+  const visibleItems = items.slice(0, collapsedCount + pageCount * PAGE_SIZE);
+  const hiddenCount = items.length - visibleItems.length;
   const tiles = visibleItems.filter((item) => item.layout === 'tile');
 
   return (
@@ -25,8 +28,8 @@ export function WaitingSection(): ReactElement | null {
       accessory={
         items.length > collapsedCount && (
           <TextButton
-            label={isExpanded ? 'Show less' : `${items.length - collapsedCount} more`}
-            onPress={() => setIsExpanded(!isExpanded)}
+            label={hiddenCount > 0 ? `${hiddenCount} more` : 'Show less'}
+            onPress={() => setPageCount(hiddenCount > 0 ? pageCount + 1 : 0)}
           />
         )
       }

@@ -32,7 +32,7 @@ export function summarizePersonNeeds(needs: readonly Need[], personId: string): 
   });
 }
 
-/** The circle's most pressing need, or null. `needs` must be sorted by `sortNeeds`. */
+/** The circle's most pressing need, or null. */
 export function summarizeCircleNeeds(
   needs: readonly Need[],
   circleId: string,
@@ -46,7 +46,7 @@ export function summarizeCircleNeeds(
   const rideCount = new Set(rides).size;
   if (rideCount > 0) return `${formatCount(rideCount, 'ride needs', 'rides need')} a driver`;
 
-  const [refill] = listNeeds('refill');
+  const [refill] = sortNeeds(listNeeds('refill'));
   if (refill) return describeRefill(refill, now);
 
   const todoCount = listNeeds('todo').length;

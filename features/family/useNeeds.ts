@@ -1,12 +1,11 @@
-import { useMemo } from 'react';
-
+import { useOverlapNeeds } from '@/features/calendars/agenda/useOverlapNeeds';
+import { useDrives } from '@/features/carpools/useDrives';
+import { useRideNeeds } from '@/features/carpools/useRideNeeds';
+import { useChecklistNeeds } from '@/features/checklists/useChecklistNeeds';
 import type { Need } from '@/features/people/needs';
 import { useTaskNeeds } from '@/features/tasks/useTaskNeeds';
 
-import { sortNeeds } from './needSummaries';
-
-/** What every feature reports as open, soonest first. */
+/** What every feature reports as open, in no particular order. */
 export function useNeeds(): Need[] {
-  const taskNeeds = useTaskNeeds();
-  return useMemo(() => sortNeeds([...taskNeeds]), [taskNeeds]);
+  return [useRideNeeds(), useOverlapNeeds(useDrives()), useTaskNeeds(), useChecklistNeeds()].flat();
 }

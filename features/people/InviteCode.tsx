@@ -42,7 +42,7 @@ export function InviteCode({ invite, circleName }: InviteCodeProps): ReactElemen
           selectable
           variant="cardTitle"
           maxFontSizeMultiplier={1.1}
-          style={{ fontSize: 32, lineHeight: 38, letterSpacing: 3 }}
+          style={{ fontSize: 30, lineHeight: 36, letterSpacing: 2 }}
         >
           {code}
         </Text>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -11,6 +11,7 @@ import {
   type IconName,
   type SheetProps,
 } from '@/components/ui';
+import { showErrorToast } from '@/lib/toast';
 
 import { AddPersonForm } from './AddPersonForm';
 import { getPersonLabel, type Person } from './people';
@@ -25,7 +26,7 @@ const NEW_TRACKED_PERSON: Person = {
   hasAccount: false,
 };
 
-interface PersonListProps extends Pick<SheetProps, 'onClose'> {
+interface PersonPickerSheetProps extends Omit<SheetProps, 'children'> {
   /** The scope of the row that will name the person: a circle's id, or the user's. */
   scopeId: string;
   /** `single` closes the sheet on a choice. */
@@ -39,37 +40,28 @@ interface PersonListProps extends Pick<SheetProps, 'onClose'> {
   describePerson?(person: Person): string | undefined;
 }
 
-type PersonPickerSheetProps = PersonListProps & Omit<SheetProps, 'children'>;
-
 export function PersonPickerSheet({
-  isOpen,
-  title,
-  subtitle,
-  ...listProps
-}: PersonPickerSheetProps): ReactElement {
-  return (
-    <Sheet isOpen={isOpen} onClose={listProps.onClose} title={title} subtitle={subtitle}>
-      <PersonList {...listProps} />
-    </Sheet>
-  );
-}
-
-function PersonList({
   scopeId,
   mode,
   selectedIds,
   onChange,
-  onClose,
   nobodyLabel,
   isEligible = () => true,
   describePerson,
-}: PersonListProps): ReactElement {
+  ...sheetProps
+}: PersonPickerSheetProps): ReactElement {
   const people = useCirclePeople(scopeId).filter(isEligible);
   const [isAdding, setIsAdding] = useState(false);
+  const addedPersonId = useRef<string | null>(null);
   const role = mode === 'single' ? 'radio' : 'checkbox';
 
+  function closeSheet(): void {
+    setIsAdding(false);
+    sheetProps.onClose();
+  }
+
   function selectPeople(personIds: string[]): unknown {
-    if (mode === 'single') onClose();
+    if (mode === 'single') closeSheet();
     return onChange(personIds);
   }
 
@@ -79,53 +71,62 @@ function PersonList({
     return selectPeople(selectedIds.includes(personId) ? otherIds : [...otherIds, personId]);
   }
 
-  if (isAdding) {
-    return (
-      <>
-        <AddPersonForm
-          scopeId={scopeId}
-          onAdded={(personId) => {
-            setIsAdding(false);
-            return togglePerson(personId);
-          }}
-        />
-        <Button variant="ghost" label="Back to the list" onPress={() => setIsAdding(false)} />
-      </>
-    );
-  }
+  // Waits for a render that includes the added person, so that `onChange` knows them too.
+  const selectAddedPerson = useEffectEvent(() => {
+    const person = people.find(({ id }) => id === addedPersonId.current);
+    if (!person) return;
+    addedPersonId.current = null;
+    Promise.resolve(togglePerson(person.id)).catch(showErrorToast);
+  });
+  useEffect(() => selectAddedPerson());
 
   return (
-    <>
-      <RowGroup>
-        {people.map((person) => (
-          <ListRow
-            key={person.id}
-            title={getPersonLabel(person)}
-            subtitle={describePerson?.(person)}
-            leading={<Avatar name={person.name} color={person.color} />}
-            selection={{ role, isSelected: selectedIds.includes(person.id) }}
-            onPress={() => togglePerson(person.id)}
+    <Sheet {...sheetProps} onClose={closeSheet}>
+      {isAdding ? (
+        <>
+          <AddPersonForm
+            scopeId={scopeId}
+            onAdded={(personId) => {
+              addedPersonId.current = personId;
+              setIsAdding(false);
+            }}
           />
-        ))}
-        {nobodyLabel && (
-          <ListRow
-            title={nobodyLabel}
-            leading={<IconAvatar icon="people-outline" />}
-            selection={{ role, isSelected: selectedIds.length === 0 }}
-            onPress={() => selectPeople([])}
-          />
-        )}
-        {isEligible(NEW_TRACKED_PERSON) && (
-          <ListRow
-            title="Add someone"
-            titleColor="primary"
-            leading={<IconAvatar icon="add" />}
-            onPress={() => setIsAdding(true)}
-          />
-        )}
-      </RowGroup>
-      {mode === 'multiple' && <Button size="large" label="Done" onPress={onClose} />}
-    </>
+          <Button variant="ghost" label="Back to the list" onPress={() => setIsAdding(false)} />
+        </>
+      ) : (
+        <>
+          <RowGroup>
+            {people.map((person) => (
+              <ListRow
+                key={person.id}
+                title={getPersonLabel(person)}
+                subtitle={describePerson?.(person)}
+                leading={<Avatar name={person.name} color={person.color} />}
+                selection={{ role, isSelected: selectedIds.includes(person.id) }}
+                onPress={() => togglePerson(person.id)}
+              />
+            ))}
+            {nobodyLabel && (
+              <ListRow
+                title={nobodyLabel}
+                leading={<IconAvatar icon="people-outline" />}
+                selection={{ role, isSelected: selectedIds.length === 0 }}
+                onPress={() => selectPeople([])}
+              />
+            )}
+            {isEligible(NEW_TRACKED_PERSON) && (
+              <ListRow
+                title="Add someone"
+                titleColor="primary"
+                leading={<IconAvatar icon="add" />}
+                onPress={() => setIsAdding(true)}
+              />
+            )}
+          </RowGroup>
+          {mode === 'multiple' && <Button size="large" label="Done" onPress={closeSheet} />}
+        </>
+      )}
+    </Sheet>
   );
 }
 

@@ -9,13 +9,12 @@ import { getUserMessage } from '@/lib/api/errors';
 
 const formSchema = z.object({ name: nameSchema });
 
-interface NameFormProps {
-  label: string;
+interface RenameCircleFormProps {
   initialName: string;
   onSave(name: string): Promise<void>;
 }
 
-export function NameForm({ label, initialName, onSave }: NameFormProps): ReactElement {
+export function RenameCircleForm({ initialName, onSave }: RenameCircleFormProps): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: initialName },
@@ -29,7 +28,7 @@ export function NameForm({ label, initialName, onSave }: NameFormProps): ReactEl
       <FormTextField
         control={control}
         name="name"
-        label={label}
+        label="Circle name"
         autoFocus
         autoCapitalize="words"
         returnKeyType="done"
