@@ -1,3 +1,4 @@
+import { refillNudgeTarget } from '@/features/care/refillNudgeTarget';
 import { legNudgeTarget } from '@/features/carpools/legNudgeTarget';
 import { itemNudgeTarget } from '@/features/checklists/itemNudgeTarget';
 import type { NudgeTarget } from '@/features/nudges/NudgeTarget';
@@ -7,4 +8,5 @@ export const NUDGE_TARGETS: readonly NudgeTarget[] = [
   taskNudgeTarget,
   itemNudgeTarget,
   legNudgeTarget,
+  refillNudgeTarget,
 ];
