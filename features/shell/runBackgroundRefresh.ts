@@ -1,4 +1,5 @@
 import { refreshCalendars } from '@/features/calendars/refreshCalendars';
+import { submitStoreReceipt } from '@/features/plans/submitStoreReceipt';
 import { reconcileNudges } from '@/features/today/nudges/reconcileNudges';
 import type { Runtime } from '@/lib/runtime';
 
@@ -10,6 +11,7 @@ export async function runBackgroundRefresh(runtime: Runtime): Promise<void> {
   if (!session) return;
   await session.sync.synchronize();
   await reconcileNudges(runtime);
+  await submitStoreReceipt(runtime.services.billing, session);
   // The system can stop the task at any time, so the slow imports run after the first reconcile.
   await refreshCalendars(runtime.services, session);
   await reconcileNudges(runtime);

@@ -1,6 +1,7 @@
 import type { InboxItem } from '@/components/InboxCard';
 import { OverlapCard } from '@/features/calendars/agenda/OverlapCard';
 import type { Overlap } from '@/features/calendars/agenda/overlaps';
+import { useRefillInboxItems } from '@/features/care/useRefillInboxItems';
 import { useRideInboxItems } from '@/features/carpools/useRideInboxItems';
 import { useInviteInboxItems } from '@/features/people/useInviteInboxItems';
 import { useTaskInboxItems } from '@/features/tasks/useTaskInboxItems';
@@ -31,6 +32,6 @@ export function useInbox(overlaps: Overlap[]): Inbox {
       layout: 'tile',
       card: <OverlapCard overlap={overlap} />,
     })),
-    dueItems: sortItems(useTaskInboxItems()),
+    dueItems: sortItems(useRefillInboxItems(), useTaskInboxItems()),
   };
 }
