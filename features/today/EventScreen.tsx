@@ -21,8 +21,10 @@ import { EntryRow, useDismissOverlap } from '@/features/calendars/agenda/Overlap
 import { formatOverlapTitle } from '@/features/calendars/agenda/overlapWording';
 import { useAgenda, useAgendaInput } from '@/features/calendars/agenda/useAgenda';
 import { EventPeopleField } from '@/features/calendars/EventPeopleField';
+import { SourceBadge } from '@/features/calendars/sources/SourceBadge';
 import { EventCarpoolSection } from '@/features/carpools/EventCarpoolSection';
 import { useDrives } from '@/features/carpools/useDrives';
+import { EventChecklistsSection } from '@/features/checklists/EventChecklistsSection';
 import { usePeople } from '@/features/people/usePeople';
 import { useNow } from '@/lib/runtime';
 import type { Row } from '@/lib/sync/entities';
@@ -70,12 +72,13 @@ export function EventScreen(): ReactElement {
         <ListRow
           title={source.label}
           subtitle={audience}
-          leading={<IconBadge icon="calendar-outline" sourceColor={source.color} />}
+          leading={<SourceBadge source={source} />}
         />
       </RowGroup>
       <EventOverlaps event={event} />
       <EventPeopleField event={event} />
       <EventCarpoolSection event={event} />
+      <EventChecklistsSection event={event} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ChoiceChips, IconButton, Screen, ScreenTitle } from '@/components/ui';
+import { ListsPane } from '@/features/checklists/ListsPane';
 import { formatQuietHours } from '@/features/nudges/formatQuietHours';
 import { TasksPane } from '@/features/tasks/TasksPane';
 import { useProfile } from '@/lib/sync/hooks';
@@ -41,5 +42,6 @@ export function OrganizeScreen(): ReactElement {
     </View>
   );
   if (pane === 'tasks') return <TasksPane header={header} />;
+  if (pane === 'lists') return <ListsPane header={header} />;
   return <Screen>{header}</Screen>;
 }

@@ -3,6 +3,7 @@ import { OverlapCard } from '@/features/calendars/agenda/OverlapCard';
 import type { Overlap } from '@/features/calendars/agenda/overlaps';
 import { useRefillInboxItems } from '@/features/care/useRefillInboxItems';
 import { useRideInboxItems } from '@/features/carpools/useRideInboxItems';
+import { useChecklistInboxItems } from '@/features/checklists/useChecklistInboxItems';
 import { useInviteInboxItems } from '@/features/people/useInviteInboxItems';
 import { useTaskInboxItems } from '@/features/tasks/useTaskInboxItems';
 
@@ -32,6 +33,6 @@ export function useInbox(overlaps: Overlap[]): Inbox {
       layout: 'tile',
       card: <OverlapCard overlap={overlap} />,
     })),
-    dueItems: sortItems(useRefillInboxItems(), useTaskInboxItems()),
+    dueItems: sortItems(useRefillInboxItems(), useTaskInboxItems(), useChecklistInboxItems()),
   };
 }

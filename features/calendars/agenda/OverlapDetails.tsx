@@ -8,6 +8,7 @@ import { useProfile, useSync } from '@/lib/sync/hooks';
 import { enqueueWithUndo } from '@/lib/toast';
 import { generateId } from '@/utils/generateId';
 
+import { SourceBadge } from '../sources/SourceBadge';
 import type { AgendaEntry } from './entries';
 import { formatEntryTime } from './formatEntryTime';
 import { getEntryHref } from './getEntryHref';
@@ -31,7 +32,7 @@ export function EntryRow({ entry, onOpen }: { entry: AgendaEntry; onOpen?(): voi
       subtitle={formatEntryTime(entry, now)}
       leading={
         entry.kind === 'event' ? (
-          <IconBadge icon="calendar-outline" sourceColor={entry.source.color} />
+          <SourceBadge source={entry.source} />
         ) : (
           <IconBadge icon="car-outline" />
         )
