@@ -6,11 +6,21 @@ function addTurn(turnCounts: TurnCounts, personId: string): void {
   turnCounts.set(personId, (turnCounts.get(personId) ?? 0) + 1);
 }
 
+/** The driver, the person whose claim is still queued, or the one who was asked. */
+function getAssigneeId({ leg }: Ride): string | null {
+  const claimantId = Object.keys(leg.responses).find((id) => leg.responses[id] === 'accepted');
+  return leg.driverId ?? claimantId ?? leg.requestedDriverId;
+}
+
+export function isUnassigned(ride: Ride, now: Date): boolean {
+  return isDriverNeeded(ride, now) && getAssigneeId(ride) === null;
+}
+
 /** A turn is a leg that a person drove or has claimed, or an upcoming one requested of them. */
 function countTurns(seriesRides: readonly Ride[], now: Date): TurnCounts {
   const turnCounts: TurnCounts = new Map();
   for (const ride of seriesRides) {
-    const personId = isDriverNeeded(ride, now) ? ride.leg.requestedDriverId : ride.leg.driverId;
+    const personId = isDriverNeeded(ride, now) ? getAssigneeId(ride) : ride.leg.driverId;
     if (personId) addTurn(turnCounts, personId);
   }
   return turnCounts;
@@ -51,10 +61,9 @@ export function planRotation(
   const lastTurnTimes = { to: new Map<string, number>(), from: new Map<string, number>() };
   const assignments: Assignment[] = [];
   for (const ride of seriesRides) {
-    const { leg } = ride;
-    const lastTimes = lastTurnTimes[leg.direction];
-    let driverId = leg.driverId ?? leg.requestedDriverId;
-    if (driverId === null && isDriverNeeded(ride, now)) {
+    const lastTimes = lastTurnTimes[ride.leg.direction];
+    let driverId = getAssigneeId(ride);
+    if (isUnassigned(ride, now)) {
       const personIds = listAvailableIds(ride)
         .filter((id) => !isBusy(id, ride))
         .sort((first, second) => (lastTimes.get(first) ?? 0) - (lastTimes.get(second) ?? 0));

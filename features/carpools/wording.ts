@@ -1,7 +1,8 @@
 import { findPeople, getPersonLabel, type People } from '@/features/people/people';
-import { formatDate, formatDayAndTime } from '@/utils/formatDate';
+import { formatDate, formatDay, formatDayAndTime } from '@/utils/formatDate';
 import { formatList, getFirstName, joinDetails } from '@/utils/text';
 
+import { describeRepeat } from './describeRepeat';
 import type { Carpool, Leg, Ride } from './rides';
 
 export const DIRECTION_LABELS: Record<Leg['direction'], string> = { to: 'There', from: 'Home' };
@@ -70,4 +71,20 @@ export function describeCancellation(carpool: Carpool | undefined): string {
   if (carpool?.isEventCancelled) return 'Off the calendar';
   if (carpool?.isCancelled) return carpool.seriesId ? 'Skipped' : 'Cancelled';
   return 'Nobody is riding';
+}
+
+/** `Tomorrow 4:30 PM`, or the day alone for an all-day event. */
+export function formatEventStart(
+  { startAt, allDay }: Pick<Carpool, 'startAt' | 'allDay'>,
+  now: Date,
+): string {
+  return (allDay ? formatDay : formatDayAndTime)(new Date(startAt), now);
+}
+
+/** `Soccer families · every Wednesday`, for the legs of one series or single carpool. */
+export function formatGroupLabel(circleName: string | undefined, rides: readonly Ride[]): string {
+  const carpools = [...new Set(rides.map(({ carpool }) => carpool))];
+  const startTimes = carpools.map(({ startAt }) => Date.parse(startAt));
+  const isSeries = carpools.some(({ seriesId }) => seriesId !== null);
+  return joinDetails(circleName, isSeries && (describeRepeat(startTimes) ?? 'repeats'));
 }

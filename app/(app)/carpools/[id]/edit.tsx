@@ -1,0 +1,1 @@
+export { EditCarpoolScreen as default } from '@/features/carpools/form/EditCarpoolScreen';

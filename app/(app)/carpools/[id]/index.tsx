@@ -1,0 +1,1 @@
+export { CarpoolScreen as default } from '@/features/carpools/detail/CarpoolScreen';

@@ -1,0 +1,1 @@
+export { SeasonRequestScreen as default } from '@/features/carpools/season/SeasonRequestScreen';

@@ -1,0 +1,1 @@
+export { NewCarpoolScreen as default } from '@/features/carpools/form/NewCarpoolScreen';

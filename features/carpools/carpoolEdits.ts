@@ -1,0 +1,66 @@
+import {
+  addPreviews,
+  buildDelete,
+  buildUpdate,
+  previewPatch,
+  previewRemove,
+  type Edit,
+  type Preview,
+} from '@/lib/sync/edits';
+
+import { groupRides, type Carpool, type Ride } from './rides';
+
+function previewRemovals(rides: readonly Ride[]): Preview[] {
+  return rides.flatMap(({ carpool, leg }) => [
+    previewRemove('leg', leg.id),
+    previewRemove('carpool', carpool.id),
+  ]);
+}
+
+/** Cancels or skips one date, or brings it back. Legs that have left stay as they are. */
+export function buildCancellation(
+  carpool: Carpool,
+  dateRides: readonly Ride[],
+  isCancelled: boolean,
+  now: Date,
+): Edit {
+  const previews = dateRides
+    .filter(({ leg, departTime }) => departTime > now.getTime() && leg.riderIds.length > 0)
+    .map(({ leg }) =>
+      previewPatch('leg', leg.id, {
+        status: isCancelled ? 'cancelled' : 'open',
+        driverId: null,
+        requestedDriverId: null,
+        responses: { ...leg.responses, ...(leg.driverId && { [leg.driverId]: 'unanswered' }) },
+      }),
+    );
+  return addPreviews(buildUpdate('carpool', carpool.id, { isCancelled }), previews);
+}
+
+/** Deletes a single carpool, or every date of a series. */
+export function buildGroupDeletion(carpool: Carpool, groupedRides: readonly Ride[]): Edit {
+  const deletion = carpool.seriesId
+    ? buildDelete('carpoolSeries', carpool.seriesId)
+    : buildDelete('carpool', carpool.id);
+  return addPreviews(deletion, previewRemovals(groupedRides));
+}
+
+/** The dates that start after `endsAt` and whose first leg has not left. */
+export function listEndedDates(seriesRides: readonly Ride[], endsAt: Date, now: Date): Ride[][] {
+  return groupRides(seriesRides, ({ carpool }) => carpool.id).filter(
+    ([{ carpool, departTime }]) =>
+      Date.parse(carpool.startAt) > endsAt.getTime() && departTime > now.getTime(),
+  );
+}
+
+export function buildSeriesEnd(
+  seriesId: string,
+  seriesRides: readonly Ride[],
+  endsAt: Date,
+  now: Date,
+): Edit {
+  return addPreviews(
+    buildUpdate('carpoolSeries', seriesId, { endsAt: endsAt.toISOString() }),
+    previewRemovals(listEndedDates(seriesRides, endsAt, now).flat()),
+  );
+}
