@@ -3,20 +3,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { ChoiceChips, IconButton, Screen, ScreenTitle } from '@/components/ui';
+import { ChoiceChips, IconButton, ScreenTitle } from '@/components/ui';
+import { CarpoolsPane } from '@/features/carpools/CarpoolsPane';
 import { ListsPane } from '@/features/checklists/ListsPane';
 import { formatQuietHours } from '@/features/nudges/formatQuietHours';
 import { TasksPane } from '@/features/tasks/TasksPane';
 import { useProfile } from '@/lib/sync/hooks';
 
 const PANES = [
-  { value: 'tasks', label: 'Tasks' },
-  { value: 'lists', label: 'Lists' },
-  { value: 'carpools', label: 'Carpools' },
-];
+  { value: 'tasks', label: 'Tasks', Component: TasksPane },
+  { value: 'lists', label: 'Lists', Component: ListsPane },
+  { value: 'carpools', label: 'Carpools', Component: CarpoolsPane },
+] as const;
 
 export function OrganizeScreen(): ReactElement {
-  const { pane = 'tasks' } = useLocalSearchParams<{ pane?: string }>();
+  const { pane } = useLocalSearchParams<{ pane?: string }>();
+  const activePane = PANES.find(({ value }) => value === pane) ?? PANES[0];
   const profile = useProfile();
   const header = (
     <View className="gap-2.5">
@@ -35,13 +37,11 @@ export function OrganizeScreen(): ReactElement {
         role="tab"
         label="Organize"
         options={PANES}
-        value={pane}
+        value={activePane.value}
         onChange={(value) => router.setParams({ pane: value })}
       />
       <OfflineBanner />
     </View>
   );
-  if (pane === 'tasks') return <TasksPane header={header} />;
-  if (pane === 'lists') return <ListsPane header={header} />;
-  return <Screen>{header}</Screen>;
+  return <activePane.Component header={header} />;
 }
