@@ -33,3 +33,24 @@ test('denied notifications offer the way to system settings', async ({ world }) 
   await expect.poll(readOpenCount).toBe(1);
   await expect(phone.getButton('Continue')).toBeVisible();
 });
+
+test('a calendar, notifications and health turned on in onboarding stay on', async ({ world }) => {
+  const phone = await world.openPhone('Robin');
+  await phone.getButton('Continue').click();
+  await phone.getButton(/^From this phone/).click();
+  await phone.getButton(/^(Allow|Continue)/).click();
+  await phone.getControl('checkbox', /^Work/).click();
+  await phone.getButton('Add 1 calendar').click();
+  await expect(phone.getText('Added: Work')).toBeVisible();
+  await phone.getButton('Continue').click();
+  await phone.getButton('Turn on notifications').click();
+  await phone.getControl('switch', 'Use my step count').click();
+  await phone.getButton('Finish').click();
+  await expect(phone.getText('Hi, Robin')).toBeVisible();
+
+  await phone.launch('/settings');
+
+  await expect(phone.getText('1 calendar')).toBeVisible();
+  await expect(phone.getText('On for this phone')).toBeVisible();
+  await expect(phone.getControl('switch', 'Use my step count')).toBeChecked();
+});
