@@ -38,7 +38,7 @@ test('a calendar, notifications and health turned on in onboarding stay on', asy
   const phone = await world.openPhone('Robin');
   await phone.getButton('Continue').click();
   await phone.getButton(/^From this phone/).click();
-  await phone.getButton(/^(Allow|Continue)/).click();
+  await phone.getButton('Continue').click();
   await phone.getControl('checkbox', /^Work/).click();
   await phone.getButton('Add 1 calendar').click();
   await expect(phone.getText('Added: Work')).toBeVisible();
