@@ -141,3 +141,13 @@ test('a task is edited, skipped and deleted offline', async ({ world }) => {
     .toMatchObject({ dueAt: '2027-03-18T23:00:00Z' });
   await expect.poll(() => findTask('Call the pediatrician')).toBeUndefined();
 });
+
+test('an overdue task waits on Today until it is done', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+  await expect(phone.getButton(/Sign trip form Since yesterday/)).toBeVisible();
+
+  await phone.getButton('Done: Sign trip form').click();
+
+  await expect(phone.getButton('Done: Sign trip form')).toBeHidden();
+  await expect(phone.getText('Sign trip form: done.')).toBeVisible();
+});

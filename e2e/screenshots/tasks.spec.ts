@@ -29,6 +29,7 @@ test('the task list, a task and its sheets', async ({ world }) => {
 test('quick add', async ({ world }) => {
   const phone = await world.openPhone('Dana');
   await phone.getButton('Add something').click();
+  await captureScreen(phone.page, 'quick-add-empty');
   await phone.getField('New task').fill('Bins out every Thursday 7pm Sam');
   await captureScreen(phone.page, 'quick-add');
   await phone.getButton('More options').click();
