@@ -1,4 +1,5 @@
 import { useOverlapNeeds } from '@/features/calendars/agenda/useOverlapNeeds';
+import { useCareNeeds } from '@/features/care/useCareNeeds';
 import { useDrives } from '@/features/carpools/useDrives';
 import { useRideNeeds } from '@/features/carpools/useRideNeeds';
 import { useChecklistNeeds } from '@/features/checklists/useChecklistNeeds';
@@ -7,5 +8,11 @@ import { useTaskNeeds } from '@/features/tasks/useTaskNeeds';
 
 /** What every feature reports as open, in no particular order. */
 export function useNeeds(): Need[] {
-  return [useRideNeeds(), useOverlapNeeds(useDrives()), useTaskNeeds(), useChecklistNeeds()].flat();
+  return [
+    useRideNeeds(),
+    useOverlapNeeds(useDrives()),
+    useCareNeeds(),
+    useTaskNeeds(),
+    useChecklistNeeds(),
+  ].flat();
 }

@@ -1,6 +1,7 @@
 import type { InboxItem } from '@/components/InboxCard';
 import { OverlapCard } from '@/features/calendars/agenda/OverlapCard';
 import { useUpcomingAgenda } from '@/features/calendars/agenda/useAgenda';
+import { useRefillInboxItems } from '@/features/care/useRefillInboxItems';
 import { useDrives } from '@/features/carpools/useDrives';
 import { useRideInboxItems } from '@/features/carpools/useRideInboxItems';
 import { useChecklistInboxItems } from '@/features/checklists/useChecklistInboxItems';
@@ -14,7 +15,7 @@ export function useWaitingItems(): InboxItem[] {
     layout: 'tile',
     card: <OverlapCard overlap={overlap} />,
   }));
-  const dueItems = [useTaskInboxItems(), useChecklistInboxItems()].flat();
+  const dueItems = [useRefillInboxItems(), useTaskInboxItems(), useChecklistInboxItems()].flat();
   return [useRideInboxItems(), overlapItems, dueItems].flatMap((items) =>
     [...items].sort((first, second) => first.sortTime - second.sortTime),
   );
