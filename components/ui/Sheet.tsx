@@ -17,6 +17,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MOTION_DURATION_MS } from '@/constants/theme';
+import { expireToast } from '@/lib/toast';
 
 import { Text } from './Text';
 import { useColors } from './useColors';
@@ -89,6 +90,8 @@ function SheetModal(props: SheetProps & { onHidden(): void }): ReactElement {
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
+      // A toast is drawn above sheets, where it would cover their controls.
+      expireToast();
       modal.current?.present();
     } else {
       modal.current?.dismiss();
