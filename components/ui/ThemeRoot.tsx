@@ -1,10 +1,10 @@
 import { vars } from 'nativewind';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
 import { PALETTE, type Colors } from '@/constants/theme';
 
-import { useScheme } from './useColors';
+import { SchemeContext } from './useColors';
 
 function defineVariables(colors: Colors): Record<string, string> {
   return vars(Object.fromEntries(Object.entries(colors).map(([key, hex]) => [`--${key}`, hex])));
@@ -14,9 +14,10 @@ const VARIABLES = { light: defineVariables(PALETTE.light), dark: defineVariables
 
 /** Gives the color classes of its descendants their light or dark values. */
 export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <View className="flex-1 bg-background" style={VARIABLES[useScheme()]}>
-      {children}
+    <View className="flex-1 bg-background" style={VARIABLES[scheme]}>
+      <SchemeContext value={scheme}>{children}</SchemeContext>
     </View>
   );
 }

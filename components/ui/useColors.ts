@@ -1,9 +1,13 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import { PALETTE, type Colors } from '@/constants/theme';
 
-export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+export type Scheme = keyof typeof PALETTE;
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
 }
 
 /** Raw color values, for props that take no class. */
