@@ -5,6 +5,7 @@ import {
   addWeeks,
   differenceInCalendarDays,
   isSameDay,
+  max,
   parseISO,
   set,
   startOfDay,
@@ -67,7 +68,9 @@ export function moveStart(draft: TimeDraft, start: Date): TimeDraft {
 }
 
 export function shiftByDays(draft: TimeDraft, dayCount: number): TimeDraft {
-  return { ...draft, start: addDays(draft.start, dayCount), end: addDays(draft.end, dayCount) };
+  const start = addDays(draft.start, dayCount);
+  // A start inside the hour that DST skips moves forward, possibly past the end.
+  return { ...draft, start, end: max([start, addDays(draft.end, dayCount)]) };
 }
 
 /** Returns `draft` and its weekly repeats through `lastDay`, at the same wall-clock times. */

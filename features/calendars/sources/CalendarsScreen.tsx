@@ -83,7 +83,7 @@ function FailedSource({ source }: { source: Source }): ReactElement {
   const importProgress = useImportProgress(source.id);
   const now = useNow();
   return (
-    <>
+    <View role="group" aria-label={source.label}>
       <SourceErrorCard source={source} onRemove={() => setIsRemoving(true)}>
         <View className="-my-3">
           <ListRow
@@ -96,6 +96,6 @@ function FailedSource({ source }: { source: Source }): ReactElement {
         </View>
       </SourceErrorCard>
       <RemoveSourceSheet source={source} isOpen={isRemoving} onClose={() => setIsRemoving(false)} />
-    </>
+    </View>
   );
 }
