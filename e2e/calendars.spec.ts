@@ -115,7 +115,7 @@ test('a device calendar moves to a new phone and keeps its event ids', async ({ 
   const seededIds = await listEventIds();
   const phone = await world.openPhone('Dana', '/calendars');
 
-  await phone.getButton(/^Work On another phone/).click();
+  await phone.getButton(/^Work Other phone/).click();
   await phone.getButton(/^Reconnect/).click();
   await phone.getButton('Continue').click();
   await phone.getButton('Reconnect').click();

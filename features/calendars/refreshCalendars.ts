@@ -70,8 +70,10 @@ async function refreshSource(
 
   const attempt: Attempt = { importVersion, startTime: now, completion: null };
   attempts.set(id, attempt);
-  attempt.completion = importAndSync(services, session, target).finally(() => {
+  attempt.completion = importAndSync(services, session, target).then((isRecorded) => {
     attempt.completion = null;
+    // An attempt that the server never heard of does not delay the next one.
+    if (!isRecorded) attempt.startTime = lastReadTime;
   });
   return attempt.completion;
 }
@@ -80,10 +82,13 @@ async function importAndSync(
   services: ImportServices,
   { api, sync }: ImportSession,
   target: ImportTarget,
-): Promise<void> {
+): Promise<boolean> {
   const sourceId = target.source.id;
   setImportProgress(sourceId, 0);
-  await importSource(services, api, target, (fraction) => setImportProgress(sourceId, fraction));
+  const isRecorded = await importSource(services, api, target, (fraction) =>
+    setImportProgress(sourceId, fraction),
+  );
   await sync.synchronize();
   setImportProgress(sourceId, undefined);
+  return isRecorded;
 }

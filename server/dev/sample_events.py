@@ -19,7 +19,7 @@ class SampleEvent:
     def uid(self) -> str:
         return f"{self.title.lower().replace(' ', '-')}@sample.example.com"
 
-    def list_ranges(self, first_date: date, zone: ZoneInfo) -> list[tuple[date, date]]:
+    def list_ranges(self, first_date: date, zone: ZoneInfo | None) -> list[tuple[date, date]]:
         """Returns each occurrence's start and end: datetimes in `zone`, or dates if all-day."""
         ranges: list[tuple[date, date]] = []
         for week_index in range(self.week_count):

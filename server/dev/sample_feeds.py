@@ -7,7 +7,6 @@ from zoneinfo import ZoneInfo
 
 import icalendar
 from fastapi import APIRouter, HTTPException, Request, Response
-from tzlocal import get_localzone_name
 
 from dev.sample_events import SAMPLE_FEEDS, SampleFeed
 from porchlight.core.context import CurrentContext
@@ -40,10 +39,10 @@ router = APIRouter(prefix="/dev/feeds")
 def get_sample_feed(
     context: CurrentContext, slug: str, start: date | None = None, zone: TimeZoneName | None = None
 ) -> Response:
-    """Counts day offsets from `start`, which defaults to the dev clock's date in `zone`."""
+    """Counts day offsets from `start`, by default today. Without `zone`, times are floating."""
     if slug not in SAMPLE_FEEDS:
         raise HTTPException(HTTPStatus.NOT_FOUND)
-    time_zone = ZoneInfo(zone or get_localzone_name() or "UTC")
+    time_zone = ZoneInfo(zone) if zone else None
     first_date = start or context.clock.get_now().astimezone(time_zone).date()
     body = _serialize_feed(SAMPLE_FEEDS[slug], first_date, time_zone)
     return Response(body, media_type=CALENDAR_MEDIA_TYPE)
@@ -61,7 +60,7 @@ async def get_failing_feed(request: Request, kind: str) -> Response:
     return Response(status_code=_FAILURE_STATUSES.get(kind, HTTPStatus.NOT_FOUND))
 
 
-def _serialize_feed(feed: SampleFeed, first_date: date, zone: ZoneInfo) -> bytes:
+def _serialize_feed(feed: SampleFeed, first_date: date, zone: ZoneInfo | None) -> bytes:
     calendar = icalendar.Calendar()
     calendar.add("version", "2.0")
     calendar.add("prodid", "-//Porchlight//Sample feed//EN")

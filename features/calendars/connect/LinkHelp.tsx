@@ -21,7 +21,6 @@ export function LinkHelp(): ReactElement {
     <Section title="Where to find it">
       <ChoiceChips
         label="Calendar service"
-        layout="scroll"
         options={PROVIDERS.map(({ name }, index) => ({ value: index, label: name }))}
         value={providerIndex}
         onChange={setProviderIndex}

@@ -67,7 +67,7 @@ export function LinkStep(props: LinkStepProps): ReactElement {
       <TextField
         label="Calendar link"
         placeholder="https://… or webcal://…"
-        hint="Only you can see this link, even if you share the calendar."
+        hint="The link stays private, even if you share."
         error={error}
         value={link}
         onChangeText={onLinkChange}

@@ -83,7 +83,7 @@ function EditEventForm({ event, source }: EditEventFormProps): ReactElement {
       topBar={<IconButton icon="trash-outline" label="Delete event" onPress={deleteEvent} />}
       footer={<Button size="large" label="Save" onPress={saveEvent} />}
     >
-      <ScreenTitle title="Edit event" subtitle={`On ${source.label}`} />
+      <ScreenTitle title="Edit event" subtitle={`Calendar: ${source.label}`} />
       <EventDetailFields control={control} />
       <EventAudienceFields control={control} canChangeScope={source.ownerId === userId} />
       {seriesSheet}

@@ -8,6 +8,7 @@ import type { Row } from '@/lib/sync/entities';
 
 import { getImportWindow, serializeWindow } from './importWindow';
 import { readSource, type ImportServices } from './readSource';
+import { retryIfInterrupted } from './retryIfInterrupted';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
 
@@ -17,18 +18,23 @@ export interface ImportTarget {
   installationId: string;
 }
 
-/** Reads one source and reports the result, or the cause of its failure. Never rejects. */
+/**
+ * Reads one source and reports the result, or the cause of its failure. Resolves to false if the
+ * server recorded neither.
+ */
 export async function importSource(
   services: ImportServices,
   api: Api,
   { source, connection, installationId }: ImportTarget,
   onProgress: (fraction: number) => void,
-): Promise<void> {
+): Promise<boolean> {
   const path = { source_id: source.id };
   const attempt = { importVersion: source.importVersion, installationId };
   const window = getImportWindow(services.clock.getNow());
   try {
-    const { feedDigest, changes } = await readSource(services, connection, window, onProgress);
+    const { feedDigest, changes } = await retryIfInterrupted(services.network, () =>
+      readSource(services, connection, window, onProgress),
+    );
     if (changes) {
       await api.request('put', '/calendar-sources/{source_id}/events', {
         path,
@@ -41,16 +47,20 @@ export async function importSource(
         body: { ...attempt, feedDigest },
       });
     }
+    return true;
   } catch (error) {
     const cause = findReportableCause(error);
-    if (cause === null) return;
+    if (cause === null) return false;
     // An offline phone cannot send this report, so being offline never marks a source.
-    await api
+    return api
       .request('post', '/calendar-sources/{source_id}/failures', {
         path,
         body: { ...attempt, cause },
       })
-      .catch(() => undefined);
+      .then(
+        () => true,
+        () => false,
+      );
   }
 }
 

@@ -57,7 +57,7 @@ export function CalendarsScreen(): ReactElement {
           )}
           {workingSources.length > 0 && (
             <Text variant="secondary" className="px-1">
-              Switch a calendar off to keep it out of Today.
+              The switches choose what’s on Today.
             </Text>
           )}
           {failedSources.map((source) => (

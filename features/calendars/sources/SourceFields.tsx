@@ -47,7 +47,7 @@ export function SourceFields({ control }: { control: Control<SourceFormValues> }
         {(Object.keys(SOURCE_ICONS) as SourceIcon[]).map((value) => (
           <Swatch
             key={value}
-            label={SOURCE_ICONS[value].label}
+            label={`${SOURCE_ICONS[value].label} icon`}
             color={value === icon.value ? color.value : undefined}
             isSelected={value === icon.value}
             onPress={() => icon.onChange(value)}

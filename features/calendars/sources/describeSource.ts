@@ -31,7 +31,7 @@ export function describeSource(source: Source, context: SourceContext): string {
     );
   }
   if (source.type === 'device') {
-    const phoneText = context.isOnOtherPhone ? 'On another phone' : 'On this phone';
+    const phoneText = context.isOnOtherPhone ? 'Other phone' : 'On this phone';
     return joinDetails(phoneText, uncapitalize(syncText));
   }
   const sourcePeople = findPeople(people, source.personIds);

@@ -154,6 +154,18 @@ def test_removed_person_leaves_the_default_people_and_overrides(dana, circle_id,
     assert get_only_event(dana)["personIds"] is None
 
 
+def test_event_that_comes_back_omits_a_person_removed_meanwhile(
+    dana, sam, circle_id, shared_source_id
+):
+    dana.update_row("event", get_only_event(dana)["id"], personIds=[dana.id, sam.id])
+    upload_events(dana, shared_source_id, [])
+    remove_person(dana, circle_id, sam.id)
+
+    upload_events(dana, shared_source_id, [build_occurrence()])
+
+    assert get_only_event(dana)["personIds"] == [dana.id]
+
+
 def test_shared_sources_can_be_returned_to_their_owners(dana, sam, circle_id):
     upload_events(sam, create_source(sam, scopeId=circle_id), [build_occurrence()])
 
