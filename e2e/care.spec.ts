@@ -6,7 +6,7 @@ test('a new refill nudges, waits in the inbox, and is ordered and picked up', as
   await phone.getButton('Add a refill').click();
   await phone.getField('Medication').fill('  Eye drops ');
   await phone.getButton(/^Who it’s for/).click();
-  await phone.getControl('radio', /Ruth/).click();
+  await phone.getSheet('Who’s it for?').getByRole('radio', { name: 'Ruth' }).click();
   await phone.getButton('Next').click();
   await phone.getField('Days of supply').fill('7');
   await phone.getButton('Next').click();
@@ -51,15 +51,36 @@ test('a shuttle added offline reaches a free member’s inbox and is confirmed',
   await alex.getField('Appointment').fill('Eye clinic');
   await alex.pickDateOrTime('Starts date', '2027-03-11');
   await alex.getButton(/^Who it’s for/).click();
-  await alex.getControl('radio', /Ruth/).click();
+  await alex.getSheet('Who’s it for?').getByRole('radio', { name: 'Ruth' }).click();
   await alex.getButton('Next').click();
   await alex.getButton('Add shuttle').click();
   await expect(alex.getText('Dana hasn’t answered yet')).toBeVisible();
   await alex.setConnected(true);
 
-  await dana.getButton(/^I’ll drive.*Eye clinic/).click();
+  await dana.getButton(/Driver needed.*Eye clinic/i).click();
+  await dana.getButton(/^I’ll drive/).click();
   await expect(alex.getText('Dana is driving')).toBeVisible();
   await world.advanceClock({ hours: 24 });
 
   await expect(alex.getText('Confirmed')).toBeVisible();
+});
+
+test('a shuttle that its organizer drives reopens when it is moved', async ({ world }) => {
+  const phone = await world.openPhone('Alex', '/care');
+  await phone.getButton('Add a shuttle').click();
+  await phone.getField('Appointment').fill('Physio');
+  await phone.getButton(/^Who it’s for/).click();
+  await phone.getSheet('Who’s it for?').getByRole('radio', { name: 'Ruth' }).click();
+  await phone.getButton('Next').click();
+  await phone.getControl('radio', /^I’ll drive/).click();
+  await phone.getButton('Add shuttle').click();
+  await expect(phone.getText('Confirmed')).toBeVisible();
+
+  await phone.getText('Physio').click();
+  await phone.getButton('Edit').click();
+  await phone.pickDateOrTime('Starts time', '14:00');
+  await phone.getButton('Save').click();
+
+  await expect(phone.getText('Pickup 1:15 PM')).toBeVisible();
+  await expect(phone.getText('Driver needed')).toBeVisible();
 });

@@ -28,6 +28,8 @@ test('refills', async ({ world }) => {
   await captureScreen(phone.page, 'refill-new-sharing');
   await phone.getButton('Add refill').click();
   await captureScreen(phone.page, 'care-two-people', 1100);
+  await phone.getControl('tab', 'Today').click();
+  await captureScreen(phone.page, 'refill-inbox');
 });
 
 test('shuttles', async ({ world }) => {
@@ -35,7 +37,7 @@ test('shuttles', async ({ world }) => {
   await phone.getButton('Add a shuttle').click();
   await phone.getField('Appointment').fill('Eye clinic');
   await phone.getButton(/^Who it’s for/).click();
-  await phone.getControl('radio', /Ruth/).click();
+  await phone.getSheet('Who’s it for?').getByRole('radio', { name: 'Ruth' }).click();
   await captureScreen(phone.page, 'shuttle-new-appointment');
   await phone.getButton('Next').click();
   await captureScreen(phone.page, 'shuttle-new-ride');
@@ -45,6 +47,14 @@ test('shuttles', async ({ world }) => {
   await captureScreen(phone.page, 'shuttle');
   await phone.getButton('More').click();
   await captureScreen(phone.page, 'shuttle-actions');
+  await phone.getButton('Cancel the ride').click();
+  await phone
+    .getSheet('Cancel this ride?')
+    .getByRole('button', { name: 'Cancel the ride' })
+    .click();
+  await captureScreen(phone.page, 'shuttle-cancelled');
+  await phone.getButton('Edit').click();
+  await captureScreen(phone.page, 'shuttle-edit', 1000);
 });
 
 test('care without a plan or without records', async ({ world }) => {
@@ -67,6 +77,8 @@ test('plans', async ({ world }) => {
   await setPurchaseOutcome(dana, 'refused');
   await dana.getButton('Continue with Household').click();
   await captureScreen(dana.page, 'plans-refused', 1200);
+
+  await captureScreen((await world.openPhone('Sam', '/plans')).page, 'plans-member');
 
   const kim = await world.openPhone('Kim', '/plans');
   await setPurchaseOutcome(kim, 'unavailable');

@@ -7,7 +7,7 @@ import { useNow } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 import { useRows } from '@/lib/sync/hooks';
 
-import { getNextStepDate, needsDecision } from './refills/refill';
+import { getNextStepDate, isEscalatedTo, needsDecision } from './refills/refill';
 import { RefillInboxCard } from './refills/RefillInboxCard';
 
 /** The refills that wait for this user to order them or pick them up. */
@@ -23,7 +23,8 @@ export function useRefillInboxItems(): InboxItem[] {
       refills
         .filter(
           (refill) =>
-            needsDecision(refill, now, canEdit) && isNudgeRecipient(refill, userId, members),
+            needsDecision(refill, now, canEdit) &&
+            (isNudgeRecipient(refill, userId, members) || isEscalatedTo(refill, userId, now)),
         )
         .map((refill) => ({
           key: `refill:${refill.id}`,

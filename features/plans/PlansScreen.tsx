@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Button, Card, Notice, Screen, ScreenTitle, Skeleton, Text } from '@/components/ui';
+import { usePeople } from '@/features/people/usePeople';
 import { useNow, useServices } from '@/lib/runtime';
 import { useProfile, useRows } from '@/lib/sync/hooks';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
@@ -99,6 +100,7 @@ function PlanDetails({ plan }: { plan: CurrentPlan }): ReactElement {
         {isChoosing && !storeQuery.isPending && !selectedPlan && <UnavailableCard />}
         {isChoosing && selectedPlan && (
           <>
+            {!household && <OwnershipNotice />}
             <PlanOffers
               storePlans={storePlans}
               selectedPlan={selectedPlan}
@@ -130,5 +132,19 @@ function UnavailableCard(): ReactElement {
         message="If you already have a plan, Restore purchases brings it back."
       />
     </Card>
+  );
+}
+
+/** Warns a member, before they pay, that only its owner's plan covers their household. */
+function OwnershipNotice(): ReactElement | null {
+  const circle = useRows('circle').find(({ isHousehold }) => isHousehold);
+  const owner = usePeople().get(circle?.ownerId ?? '');
+  if (!circle || !owner) return null;
+  return (
+    <Notice
+      tint="blue"
+      icon="home-outline"
+      message={`To cover everyone in ${circle.name}, ${owner.name} needs to be the one who subscribes.`}
+    />
   );
 }

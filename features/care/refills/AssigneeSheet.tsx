@@ -18,7 +18,7 @@ export function AssigneeSheet({
     <PersonPickerSheet
       {...pickerProps}
       title="Who’ll look after it?"
-      subtitle="They get the reminders."
+      subtitle="They get the reminders. Marking it picked up needs a plan."
       mode="single"
       nobodyLabel="No one in particular"
       isEligible={(person) => person.hasAccount}

@@ -59,12 +59,14 @@ export function RefillCard(props: RefillCardProps): ReactElement {
         <ButtonRow>
           {status === 'due' && (
             <Button
+              className="grow"
               label="Ordered"
               accessibilityLabel={`Ordered ${refill.name}`}
               onPress={() => markOrdered(sync, refill, clock.getNow())}
             />
           )}
           <Button
+            className="grow"
             variant={status === 'due' ? 'secondary' : 'primary'}
             label="Picked up"
             accessibilityLabel={`Picked up ${refill.name}`}
@@ -72,6 +74,7 @@ export function RefillCard(props: RefillCardProps): ReactElement {
           />
           {refill.scopeId !== userId && !assignee && (
             <Button
+              className="grow"
               variant="secondary"
               label="Ask someone"
               accessibilityLabel={`Ask someone about ${refill.name}`}

@@ -5,7 +5,13 @@ import { NOW } from '@/test-support/factories';
 import { formatIsoDate } from '@/utils/formatDate';
 
 import { buildRefill } from '../testSupport/factories';
-import { getDaysLeft, getRefillDate, getRefillStatus, needsDecision } from './refill';
+import {
+  getDaysLeft,
+  getRefillDate,
+  getRefillStatus,
+  isEscalatedTo,
+  needsDecision,
+} from './refill';
 
 it('has leadDays of supply left throughout the refill date, across clock changes', () => {
   const dayOffset = integer({ min: 0, max: 730 });
@@ -59,4 +65,11 @@ describe('needsDecision', () => {
     expect(needsDecision(buildRefill(), new Date('2027-03-22T12:00'), false)).toBe(true);
     expect(needsDecision(buildRefill(), new Date('2027-03-23T12:00'), false)).toBe(false);
   });
+});
+
+it('escalates an assigned refill to its owner when the supply ends', () => {
+  const refill = buildRefill({ assigneeId: 'sam' });
+
+  expect(isEscalatedTo(refill, refill.ownerId, new Date('2027-03-18T23:59'))).toBe(false);
+  expect(isEscalatedTo(refill, refill.ownerId, new Date('2027-03-19T00:00'))).toBe(true);
 });

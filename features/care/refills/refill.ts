@@ -47,6 +47,11 @@ export function needsDecision(refill: Refill, now: Date, canEdit: boolean): bool
   return differenceInCalendarDays(now, getSupplyEndDate(refill)) <= READ_ONLY_INBOX_DAY_COUNT;
 }
 
+/** The owner is asked too once the supply has ended: the assignee may have no plan to act with. */
+export function isEscalatedTo(refill: Refill, userId: string, now: Date): boolean {
+  return refill.ownerId === userId && getDaysLeft(refill, now) === 0;
+}
+
 /** Sorts by the refill date, soonest first. */
 export function sortRefills(refills: readonly Refill[]): Refill[] {
   return refills

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { DateTimeField, FormTextField, OptionCard, SelectField } from '@/components/ui';
 import { formatPeople } from '@/features/people/circles';
-import { findPeople } from '@/features/people/people';
 import { PersonPickerSheet } from '@/features/people/PersonPickerSheet';
 import { SharingField } from '@/features/people/SharingField';
-import { usePeople } from '@/features/people/usePeople';
+import { useCirclePeople } from '@/features/people/useCircles';
 import type { Row } from '@/lib/sync/entities';
 import { useSync } from '@/lib/sync/hooks';
 
@@ -40,6 +39,12 @@ export function AppointmentFields({ form, isNew }: FieldsProps): ReactElement {
     scope.field.onChange(circleId);
     setValue('patientId', '');
     setValue('candidateIds', listAccountHolderIds(sync.getRows('circleMember'), circleId));
+  }
+
+  function changePatient(patientId: string): void {
+    patient.field.onChange(patientId);
+    const candidateIds = getValues('candidateIds').filter((id) => id !== patientId);
+    setValue('candidateIds', candidateIds);
   }
 
   function moveAppointment(appointmentAt: Date): void {
@@ -77,7 +82,7 @@ export function AppointmentFields({ form, isNew }: FieldsProps): ReactElement {
         <PersonField
           scopeId={scope.field.value}
           personId={patient.field.value}
-          onChange={patient.field.onChange}
+          onChange={changePatient}
           error={patient.fieldState.error?.message}
         />
       )}
@@ -90,7 +95,9 @@ export function RideFields({ form: { control }, isNew }: FieldsProps): ReactElem
   const pickup = useController({ control, name: 'pickupAt' });
   const { field: isDriving } = useController({ control, name: 'isDriving' });
   const candidates = useController({ control, name: 'candidateIds' });
-  const candidatePeople = findPeople(usePeople(), candidates.field.value);
+  const candidatePeople = useCirclePeople(scopeId).filter(({ id }) =>
+    candidates.field.value.includes(id),
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
