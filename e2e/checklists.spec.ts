@@ -120,3 +120,17 @@ test('a due item nudges its assignee, and waits in their inbox until it is done'
   await sam.getButton('Done: Download maps').click();
   await expect(dana.getText('8 of 12')).toBeVisible();
 });
+
+test('a list started from an event shows on that event', async ({ world }) => {
+  const events = await (await world.getAccount('Hana')).listRows('event');
+  const eventPath = `/events/${events.find((event) => event.title === 'Ski trip')?.id}`;
+  const phone = await world.openPhone('Hana', eventPath);
+  await phone.getButton(/Make a checklist/).click();
+  await phone.getButton('Write it myself').click();
+  await expect(phone.getField('Add an item')).toBeFocused();
+  await phone.synchronize();
+
+  await phone.launch(eventPath);
+
+  await expect(phone.getButton(/^Ski trip, .*Just you/)).toBeVisible();
+});

@@ -67,6 +67,6 @@ test('other occasions, and no assists left', async ({ world }) => {
   await expect(phone.getText('Easter Sunday')).toBeVisible();
   await captureScreen(phone.page, 'list-new-holidays');
 
-  await phone.getControl('radio', 'Something else').click();
+  await phone.getControl('radio', 'Other').click();
   await captureScreen(phone.page, 'list-new-no-assists');
 });

@@ -40,6 +40,7 @@ function OverdueItemCard({ item, checklist }: DueItem): ReactElement {
     >
       <Button
         variant="surface"
+        icon="checkmark"
         label="Done"
         accessibilityLabel={`Done: ${item.text}`}
         onPress={() => setItemDone(sync, item, true)}

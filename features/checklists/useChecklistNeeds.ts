@@ -8,7 +8,7 @@ import { joinDetails } from '@/utils/text';
 
 import { formatItemDue } from './formatChecklist';
 
-/** The open items that have an assignee. A dated item without one counts for the list's owner. */
+/** Each open item that is assigned. An unassigned one counts for the list's owner once overdue. */
 export function useChecklistNeeds(): Need[] {
   const items = useRows('checklistItem');
   const checklists = useTable('checklist');
@@ -17,7 +17,9 @@ export function useChecklistNeeds(): Need[] {
     () =>
       items.flatMap((item): Need | [] => {
         const checklist = checklists.get(item.checklistId);
-        if (!checklist || item.done || !(item.assigneeId ?? item.dueAt)) return [];
+        if (!checklist || item.done) return [];
+        const dueAt = getSeriesStart(item);
+        if (item.assigneeId === null && (dueAt === null || dueAt > now)) return [];
         return {
           key: `item/${item.id}`,
           kind: 'todo',
@@ -25,7 +27,7 @@ export function useChecklistNeeds(): Need[] {
           scopeId: checklist.scopeId,
           title: item.text,
           detail: joinDetails(checklist.title, formatItemDue(item, now)),
-          dueTime: getSeriesStart(item)?.getTime() ?? null,
+          dueTime: dueAt?.getTime() ?? null,
           href: `/lists/${checklist.id}`,
         };
       }),

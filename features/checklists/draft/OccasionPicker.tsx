@@ -11,9 +11,16 @@ import { formatIsoDate } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/text';
 
 import { formatDateRange } from '../formatChecklist';
-import { convertHoliday, listUpcomingOccasions, searchOccasions, type Occasion } from './occasion';
+import {
+  convertHoliday,
+  isMajorOccasion,
+  listUpcomingOccasions,
+  searchOccasions,
+  type Occasion,
+} from './occasion';
 
 const PAGE_SIZE = 25;
+const MAX_FEATURED_COUNT = 5;
 const MIN_SEARCHABLE_COUNT = 6;
 
 interface PickerProps {
@@ -25,7 +32,9 @@ export function EventPicker(props: PickerProps): ReactElement {
   const events = useRows('event');
   const today = formatIsoDate(useNow());
   const occasions = useMemo(() => listUpcomingOccasions(events, today), [events, today]);
-  return <OccasionList {...props} noun="events" occasions={occasions} />;
+  return (
+    <OccasionList {...props} noun="events" isFeatured={isMajorOccasion} occasions={occasions} />
+  );
 }
 
 export function HolidayPicker(props: PickerProps): ReactElement {
@@ -58,13 +67,32 @@ export function HolidayPicker(props: PickerProps): ReactElement {
 interface OccasionListProps extends PickerProps {
   noun: string;
   occasions: Occasion[];
+  /** Chooses the occasions that get a group of their own, above the rest. */
+  isFeatured?(occasion: Occasion): boolean;
 }
 
-function OccasionList({ noun, occasions, onPick, onTypeInstead }: OccasionListProps): ReactElement {
+function OccasionList({
+  noun,
+  occasions,
+  isFeatured = () => false,
+  onPick,
+  onTypeInstead,
+}: OccasionListProps): ReactElement {
   const now = useNow();
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const matches = searchOccasions(occasions, query);
+  const featuredMatches = matches.filter(isFeatured).slice(0, MAX_FEATURED_COUNT);
+  const otherMatches = matches.filter((occasion) => !featuredMatches.includes(occasion));
+  const renderRow = (occasion: Occasion): ReactElement => (
+    <ListRow
+      key={occasion.eventId ?? occasion.holidayKey}
+      title={occasion.title}
+      subtitle={joinDetails(formatDateRange(occasion, now), occasion.location)}
+      hasChevron
+      onPress={() => onPick(occasion)}
+    />
+  );
   const typeInsteadButton = (
     <Button variant="secondary" label="Type it instead" onPress={onTypeInstead} />
   );
@@ -82,7 +110,7 @@ function OccasionList({ noun, occasions, onPick, onTypeInstead }: OccasionListPr
     );
   }
   return (
-    <View className="gap-2.5">
+    <View className="gap-4">
       {occasions.length >= MIN_SEARCHABLE_COUNT && (
         <TextField
           label={`Search ${noun}`}
@@ -94,25 +122,21 @@ function OccasionList({ noun, occasions, onPick, onTypeInstead }: OccasionListPr
           onChangeText={setQuery}
         />
       )}
-      {matches.length === 0 ? (
+      {matches.length === 0 && (
         <View className="items-center gap-3 py-4">
           <Text color="foreground-muted">No {noun} match that.</Text>
           {typeInsteadButton}
         </View>
-      ) : (
-        <RowGroup>
-          {matches.slice(0, visibleCount).map((occasion) => (
-            <ListRow
-              key={occasion.eventId ?? occasion.holidayKey}
-              title={occasion.title}
-              subtitle={joinDetails(formatDateRange(occasion, now), occasion.location)}
-              hasChevron
-              onPress={() => onPick(occasion)}
-            />
-          ))}
+      )}
+      {featuredMatches.length > 0 && (
+        <RowGroup label="Trips and celebrations">{featuredMatches.map(renderRow)}</RowGroup>
+      )}
+      {otherMatches.length > 0 && (
+        <RowGroup label={featuredMatches.length > 0 ? 'Also coming up' : undefined}>
+          {otherMatches.slice(0, visibleCount).map(renderRow)}
         </RowGroup>
       )}
-      {matches.length > visibleCount && (
+      {otherMatches.length > visibleCount && (
         <Button
           variant="ghost"
           label="Show more"

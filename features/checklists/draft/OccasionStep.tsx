@@ -7,14 +7,14 @@ import {
   DateTimeField,
   Notice,
   StepScreen,
-  Text,
   TextButton,
   TextField,
 } from '@/components/ui';
 import { useNow } from '@/lib/runtime';
-import { formatIsoDate, formatMonthDay } from '@/utils/formatDate';
+import { formatIsoDate } from '@/utils/formatDate';
 
 import { describeInvalidText } from '../itemText';
+import { AllowanceResetNote } from './AllowanceResetNote';
 import { BLANK_OCCASION, type Occasion } from './occasion';
 import { OccasionCard } from './OccasionCard';
 import { EventPicker, HolidayPicker } from './OccasionPicker';
@@ -28,7 +28,7 @@ type OccasionKind = 'event' | 'holiday' | 'other';
 const KINDS: { value: OccasionKind; label: string }[] = [
   { value: 'event', label: 'Event' },
   { value: 'holiday', label: 'Holiday' },
-  { value: 'other', label: 'Something else' },
+  { value: 'other', label: 'Other' },
 ];
 
 interface OccasionStepProps {
@@ -47,7 +47,6 @@ interface OccasionStepProps {
 
 export function OccasionStep(props: OccasionStepProps): ReactElement {
   const { occasion, onOccasionChange, note, drafting, hasCurrentDraft } = props;
-  const now = useNow();
   const [pickerKind, setPickerKind] = useState<OccasionKind>('event');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isTyped = occasion !== null && !occasion.eventId && !occasion.holidayKey;
@@ -80,14 +79,16 @@ export function OccasionStep(props: OccasionStepProps): ReactElement {
         icon={isExhausted ? undefined : 'sparkles-outline'}
         label={isExhausted ? 'No assists left this month' : draftLabel}
         isDisabled={isExhausted}
-        onPress={() => noteError ?? submitOccasion(props.onDraft)}
+        onPress={() => (noteError ? undefined : submitOccasion(props.onDraft))}
       />
-      <Button
-        size={isExhausted ? 'large' : 'medium'}
-        variant={isExhausted ? 'primary' : 'ghost'}
-        label="Write it myself"
-        onPress={() => submitOccasion(props.onWriteManually)}
-      />
+      {!hasCurrentDraft && (
+        <Button
+          size={isExhausted ? 'large' : 'medium'}
+          variant={isExhausted ? 'primary' : 'ghost'}
+          label="Write it myself"
+          onPress={() => submitOccasion(props.onWriteManually)}
+        />
+      )}
     </>
   );
   const Picker = pickerKind === 'event' ? EventPicker : HolidayPicker;
@@ -96,7 +97,9 @@ export function OccasionStep(props: OccasionStepProps): ReactElement {
     <StepScreen
       {...props.step}
       title="What’s coming up?"
-      subtitle={formatRemainingAssists(drafting.remainingCount) || 'We’ll draft the list for you.'}
+      subtitle={
+        formatRemainingAssists(drafting.remainingCount) || 'An event, a holiday or anything else.'
+      }
       footer={footer}
     >
       {occasion && !isTyped ? (
@@ -135,10 +138,7 @@ export function OccasionStep(props: OccasionStepProps): ReactElement {
         />
       )}
       {occasion && isExhausted && drafting.resetsOn && (
-        <Text color="foreground-muted" className="px-1">
-          New assists arrive on {formatMonthDay(parseISO(drafting.resetsOn), now)}. Lists that you
-          write or paste yourself are always free.
-        </Text>
+        <AllowanceResetNote resetsOn={drafting.resetsOn} />
       )}
     </StepScreen>
   );
@@ -160,7 +160,7 @@ function TypedOccasionFields({
     <>
       <TextField
         label="What’s it for?"
-        placeholder="Camping trip, sleepover, moving day"
+        placeholder="Camping trip, sleepover"
         returnKeyType="done"
         value={occasion.title}
         error={error}

@@ -1,5 +1,5 @@
 import { buildEvent } from '../testSupport/factories';
-import { convertEvent, listUpcomingOccasions, searchOccasions } from './occasion';
+import { convertEvent, isMajorOccasion, listUpcomingOccasions, searchOccasions } from './occasion';
 
 const TODAY = '2027-03-09';
 
@@ -39,6 +39,16 @@ describe('listUpcomingOccasions', () => {
     ];
 
     expect(listUpcomingOccasions(events, TODAY)).toHaveLength(1);
+  });
+});
+
+describe('isMajorOccasion', () => {
+  it.each([
+    [{ title: 'Maya’s birthday' }, true],
+    [{ title: 'Chicago', endAt: '2027-03-21T20:00:00Z' }, true],
+    [{ title: 'Triple jump practice' }, false],
+  ])('classifies %j as %s', (overrides, expected) => {
+    expect(isMajorOccasion(convertEvent(buildEvent(overrides)))).toBe(expected);
   });
 });
 

@@ -1,5 +1,6 @@
-import { addDays, max, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 
+import { getEventRange } from '@/features/calendars/agenda/entries';
 import type { Schemas } from '@/lib/api/types';
 import type { Row } from '@/lib/sync/entities';
 import { formatIsoDate } from '@/utils/formatDate';
@@ -8,6 +9,8 @@ import { MAX_TEXT_LENGTH, type Checklist } from '../checklist';
 import { normalizeText, truncateText } from '../itemText';
 
 const MAX_LOCATION_LENGTH = 500;
+const MAJOR_OCCASION_TITLE =
+  /\b(birthday|b-?day|party|sleepover|wedding|trip|vacation|camping|flight|tournament)\b/i;
 
 /** What a checklist prepares for: an event, a holiday, or a typed title. */
 export interface Occasion extends Pick<
@@ -29,22 +32,15 @@ export const BLANK_OCCASION: Occasion = {
   startAt: null,
 };
 
-function getEventStart(event: Row<'event'>): Date {
-  return parseISO(event.startAt ?? event.startDate ?? '');
-}
-
 export function convertEvent(event: Row<'event'>): Occasion {
-  const start = getEventStart(event);
-  // Both kinds of end are exclusive, and a checklist's end date is inclusive.
-  const lastDay = event.endAt
-    ? new Date(Date.parse(event.endAt) - 1)
-    : addDays(parseISO(event.endDate ?? ''), -1);
+  const { startTime, endTime } = getEventRange(event);
   return {
     title: truncateText(event.title, MAX_TEXT_LENGTH),
     eventId: event.id,
     holidayKey: null,
-    startDate: formatIsoDate(start),
-    endDate: formatIsoDate(max([start, lastDay])),
+    startDate: formatIsoDate(new Date(startTime)),
+    // An event's end is exclusive, and a checklist's end date is inclusive.
+    endDate: formatIsoDate(new Date(Math.max(startTime, endTime - 1))),
     location: truncateText(event.location ?? '', MAX_LOCATION_LENGTH),
     startAt: event.startAt,
   };
@@ -57,19 +53,24 @@ export function convertHoliday({ key, name, date }: Schemas['Holiday']): Occasio
 
 /** The events from today on, soonest first, with only the next occurrence of each series. */
 export function listUpcomingOccasions(events: readonly Row<'event'>[], today: string): Occasion[] {
-  const todayStart = parseISO(today);
+  const todayStart = parseISO(today).getTime();
   const upcomingEvents = events
-    .map((event) => ({ event, start: getEventStart(event) }))
+    .map((event) => ({ event, start: getEventRange(event).startTime }))
     .filter(({ start }) => start >= todayStart)
-    .sort((first, second) => first.start.getTime() - second.start.getTime());
+    .sort((first, second) => first.start - second.start);
 
   const occasions = new Map<string, Occasion>();
   for (const { event, start } of upcomingEvents) {
     // A one-off event's key also merges its duplicates in other calendars.
-    const key = `${event.title}/${event.originalStart ? event.seriesKey : start.getTime()}`;
+    const key = `${event.title}/${event.originalStart ? event.seriesKey : start}`;
     if (!occasions.has(key)) occasions.set(key, convertEvent(event));
   }
   return [...occasions.values()];
+}
+
+/** True for an occasion of several days, or one whose title names a trip or a celebration. */
+export function isMajorOccasion({ title, startDate, endDate }: Occasion): boolean {
+  return startDate !== endDate || MAJOR_OCCASION_TITLE.test(title);
 }
 
 function foldForSearch(text: string): string {

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
-import { ApiError, getUserMessage, NetworkError } from '@/lib/api/errors';
+import { useAssistAllowance } from '@/features/plans/useAssistAllowance';
+import { getUserMessage, NetworkError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import { useNow } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
@@ -9,7 +9,6 @@ import { formatIsoDate } from '@/utils/formatDate';
 import { generateId } from '@/utils/generateId';
 import { formatCount } from '@/utils/text';
 
-const ALLOWANCE_QUERY_KEY = ['assistAllowance'];
 /** Longer than the server waits for a model. */
 const DRAFT_TIMEOUT_MS = 90_000;
 
@@ -28,10 +27,7 @@ export function useDrafting(): Drafting {
   const [error, setError] = useState<string | null>(null);
   // Repeating a request repeats its key, so a draft whose reply was lost is charged once.
   const keysByRequest = useRef(new Map<string, string>());
-  const { data: allowance, refetch } = useQuery({
-    queryKey: ALLOWANCE_QUERY_KEY,
-    queryFn: () => api.request('post', '/assists', {}),
-  });
+  const allowance = useAssistAllowance();
 
   async function requestDraft(
     body: Schemas['DraftRequest'],
@@ -43,10 +39,9 @@ export function useDrafting(): Drafting {
     try {
       const options = { body, idempotencyKey, timeoutMs: DRAFT_TIMEOUT_MS };
       const reply = await api.request('post', '/assists/checklist', options);
-      queryClient.setQueryData(ALLOWANCE_QUERY_KEY, reply.allowance);
+      queryClient.setQueryData(['assistAllowance'], reply.allowance);
       return reply;
     } catch (cause) {
-      if (cause instanceof ApiError && cause.body.code === 'no_assists_left') void refetch();
       setError(
         cause instanceof NetworkError
           ? 'Drafting needs a connection. Try again, or write the list yourself.'

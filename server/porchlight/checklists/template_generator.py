@@ -6,6 +6,7 @@ from porchlight.checklists.schemas import MAX_DRAFT_ITEM_COUNT, Draft, DraftItem
 from porchlight.checklists.template_library import TemplateItem, load_template_library
 
 LONG_STAY_NIGHT_COUNT = 5
+LOCATION_TOPICS = ("home", "venue", "away")
 MULTI_DAY_FALLBACK = "road_trip"
 FALLBACK = "general"
 
@@ -52,6 +53,14 @@ class TemplateChecklistGenerator:
         topics = {
             name for name, phrases in self._library.topics.items() if contains_phrase(phrases, text)
         }
+        location = normalize_text(request.location)
+        topics |= {
+            name
+            for name in LOCATION_TOPICS
+            if contains_phrase(self._library.topics[name], location)
+        }
+        if location:
+            topics.add("has_location")
         night_count = request.count_nights()
         if night_count:
             topics.add("overnight")

@@ -12,7 +12,7 @@ from porchlight.checklists.template_library import load_template_library
 GENERATOR = TemplateChecklistGenerator()
 LIBRARY = load_template_library()
 START_DATE = date(2027, 4, 10)
-DATE_TOPICS = {"single_day", "overnight", "long_stay"}
+DERIVED_TOPICS = {"has_location", "single_day", "overnight", "long_stay"}
 
 
 def build_request(title, night_count=0, **values):
@@ -123,6 +123,13 @@ def test_a_party_at_home_needs_no_place():
     assert "Pick a place and a time" not in list_texts("Birthday", note="at home")
 
 
+def test_the_location_tells_a_venue_from_home():
+    waiver_item = "Confirm numbers and send parents the waiver"
+
+    assert waiver_item in list_texts("Birthday", location="Sky Zone Trampoline Park")
+    assert waiver_item not in list_texts("Birthday", location="Home")
+
+
 def test_a_pet_in_the_note_adds_items_unless_negated():
     pet_item = "Set out pet food, leash and the vet’s number"
 
@@ -161,7 +168,7 @@ def test_no_combination_of_topics_leaves_a_template_too_short(name):
 def test_every_condition_names_a_defined_topic():
     templates = list(LIBRARY.templates.values())
     conditionals = templates + LIBRARY.extra_items + [i for each in templates for i in each.items]
-    defined_topics = DATE_TOPICS.union(LIBRARY.topics, *(each.topics for each in templates))
+    defined_topics = DERIVED_TOPICS.union(LIBRARY.topics, *(each.topics for each in templates))
 
     assert set().union(*(each.when | each.unless for each in conditionals)) <= defined_topics
 
