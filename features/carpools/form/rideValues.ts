@@ -6,13 +6,7 @@ import { listLegDirections, type Leg } from '../rides';
 const MAX_PICKUP_LENGTH = 200;
 const MAX_OFFSET_HOURS = 48;
 
-const legSchema = z.object({
-  departAt: z.date(),
-  pickupText: z
-    .string()
-    .trim()
-    .max(MAX_PICKUP_LENGTH, `Keep it to ${MAX_PICKUP_LENGTH} characters.`),
-});
+const legSchema = z.object({ departAt: z.date(), pickupText: z.string().trim() });
 
 const rideSchema = z.object({
   scopeId: z.string().min(1, 'Choose the circle that shares this ride.'),
@@ -57,6 +51,13 @@ export function createRideSchema(
     for (const direction of listLegDirections(values.direction)) {
       const message = findDepartureError(values, direction);
       if (message) context.addIssue({ code: 'custom', path: [direction, 'departAt'], message });
+      if (values[direction].pickupText.length > MAX_PICKUP_LENGTH) {
+        context.addIssue({
+          code: 'custom',
+          path: [direction, 'pickupText'],
+          message: `Keep it to ${MAX_PICKUP_LENGTH} characters.`,
+        });
+      }
     }
   });
 }
