@@ -10,7 +10,7 @@ import { getVenvProgram, SERVER_DIRECTORY } from '@/dev/scripts/python';
 
 const START_TIMEOUT_MS = 90_000;
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;

@@ -58,6 +58,10 @@ export function createApi({ apiUrl, network, token, onUnauthenticated }: ApiOpti
         timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
         headers: { 'Idempotency-Key': options.idempotencyKey },
       });
+      // The server replies with JSON or with nothing, so text is a proxy's page, not a success.
+      if (typeof response.data === 'string' && response.data !== '') {
+        throw new Error(`The body of a ${response.status} response is not JSON.`);
+      }
       return response.data;
     } catch (error) {
       const response = isAxiosError<ErrorBody | undefined>(error) ? error.response : undefined;

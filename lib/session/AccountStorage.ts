@@ -1,10 +1,10 @@
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
-/** One account's keys in the phone's storage. Writes run in order, and stop once it is closed. */
+/** One account's keys in the phone's storage. Writes run in order. */
 export class AccountStorage {
   private readonly keyPrefix: string;
   private lastWrite: Promise<unknown> = Promise.resolve();
-  private isClosed = false;
+  private isWritable: (key: string) => boolean = () => true;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -29,8 +29,9 @@ export class AccountStorage {
   }
 
   setItems(items: [key: string, value: string][]): Promise<void> {
-    return this.queueWrite(items, () =>
-      this.storage.multiSet(items.map(([key, value]) => [this.keyPrefix + key, value])),
+    const writableItems = items.filter(([key]) => this.isWritable(key));
+    return this.queueWrite(writableItems, () =>
+      this.storage.multiSet(writableItems.map(([key, value]) => [this.keyPrefix + key, value])),
     );
   }
 
@@ -39,24 +40,24 @@ export class AccountStorage {
   }
 
   removeItems(keys: string[]): Promise<void> {
-    return this.queueWrite(keys, () =>
-      this.storage.multiRemove(keys.map((key) => this.keyPrefix + key)),
+    const writableKeys = keys.filter(this.isWritable);
+    return this.queueWrite(writableKeys, () =>
+      this.storage.multiRemove(writableKeys.map((key) => this.keyPrefix + key)),
     );
   }
 
-  /** Ignores all later writes, then deletes every key that does not start with `keptPrefix`. */
+  /** Deletes every key that does not start with `keptPrefix`, and ignores later writes to those. */
   async closeAndErase(keptPrefix?: string): Promise<void> {
-    this.isClosed = true;
+    const isKept = (key: string): boolean => keptPrefix !== undefined && key.startsWith(keptPrefix);
+    this.isWritable = isKept;
     await this.lastWrite;
-    const keys = (await this.listKeys('')).filter(
-      (key) => keptPrefix === undefined || !key.startsWith(keptPrefix),
-    );
+    const keys = (await this.listKeys('')).filter((key) => !isKept(key));
     if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.keyPrefix + key));
   }
 
   private queueWrite(items: unknown[], write: () => Promise<void>): Promise<void> {
     // AsyncStorage rejects an empty batch.
-    if (this.isClosed || items.length === 0) return Promise.resolve();
+    if (items.length === 0) return Promise.resolve();
     const result = this.lastWrite.then(write);
     this.lastWrite = result.catch(() => undefined);
     return result;

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { OUTBOX_KEY_PREFIX } from '@/lib/sync/Outbox';
@@ -6,6 +7,15 @@ import type { Services } from '@/services/Services';
 import { openSession, type Credentials, type Session } from './openSession';
 
 const CREDENTIALS_KEY = 'credentials';
+
+/** Returns null for a damaged value, which no retry would repair: the user signs in again. */
+function parseCredentials(json: string | null): Credentials | null {
+  try {
+    return z.object({ token: z.string(), userId: z.string() }).parse(JSON.parse(json ?? ''));
+  } catch {
+    return null;
+  }
+}
 
 export interface SessionState {
   /** `failed`: the stored session could not be read. That is not a sign-out, so retry. */
@@ -30,15 +40,17 @@ export class SessionManager {
   restore(): Promise<void> {
     return this.runTransition(async () => {
       if (this.store.getState().phase === 'ready') return;
-      const json = await this.services.secureStore.getItem(CREDENTIALS_KEY);
-      const session = json === null ? null : await this.openSession(JSON.parse(json));
+      const credentials = parseCredentials(
+        await this.services.secureStore.getItem(CREDENTIALS_KEY),
+      );
+      const session = credentials && (await this.openSession(credentials));
       this.store.setState({ phase: 'ready', session });
     }).catch(() => this.store.setState({ phase: 'failed' }));
   }
 
   signIn(credentials: Credentials): Promise<void> {
     return this.runTransition(async () => {
-      await this.closeSession({ wasExpired: false });
+      await this.closeSession('replaced');
       await this.services.secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
       this.store.setState({ phase: 'ready', session: await this.openSession(credentials) });
     });
@@ -49,26 +61,26 @@ export class SessionManager {
     return this.runTransition(async () => {
       const { session } = this.store.getState();
       session?.api.request('delete', '/auth/session', {}).catch(() => undefined);
-      await this.closeSession({ wasExpired: false });
+      await this.closeSession('signedOut');
     });
   }
 
   private openSession(credentials: Credentials): Promise<Session> {
     const expireSession = async (): Promise<void> => {
       if (this.store.getState().session?.token !== credentials.token) return;
-      await this.closeSession({ wasExpired: true });
+      await this.closeSession('expired');
     };
     return openSession(this.services, credentials, () => void this.runTransition(expireSession));
   }
 
-  /** An expired session keeps its queued edits, which are sent when that account signs in again. */
-  private async closeSession({ wasExpired }: { wasExpired: boolean }): Promise<void> {
+  /** Only a sign-out erases queued edits. Otherwise they are sent at that account's next sign-in. */
+  private async closeSession(reason: 'signedOut' | 'expired' | 'replaced'): Promise<void> {
     const { session } = this.store.getState();
-    this.store.setState({ session: null, wasExpired });
+    this.store.setState({ session: null, wasExpired: reason === 'expired' });
     if (!session) return;
     await Promise.all([
       this.services.secureStore.removeItem(CREDENTIALS_KEY),
-      session.storage.closeAndErase(wasExpired ? OUTBOX_KEY_PREFIX : undefined),
+      session.storage.closeAndErase(reason === 'signedOut' ? undefined : OUTBOX_KEY_PREFIX),
       this.services.push.clearAll(),
     ]);
   }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { ErrorBody } from '@/lib/api/errors';
 import type { AccountStorage } from '@/lib/session/AccountStorage';
 
@@ -5,6 +7,9 @@ import type { Edit } from './edits';
 
 export const OUTBOX_KEY_PREFIX = 'outbox/';
 export const OUTBOX_FORMAT_VERSION = 1;
+
+/** Android cannot read back a value of about 2 MB. */
+const MAX_ENTRY_BYTES = 1_500_000;
 
 export type OutboxEntry = Edit & {
   formatVersion: number;
@@ -15,6 +20,31 @@ export type OutboxEntry = Edit & {
   /** Set once the server has refused the edit. The entry then waits for the user to see it. */
   refusal?: ErrorBody;
 };
+
+const storedEntrySchema = z
+  .object({
+    formatVersion: z.literal(OUTBOX_FORMAT_VERSION),
+    id: z.string(),
+    editedAt: z.int(),
+    previews: z.array(z.object({ entity: z.string(), rowId: z.string() })),
+  })
+  .and(
+    z.union([
+      z.object({ kind: z.literal('mutation'), values: z.object({}) }),
+      z.object({ kind: z.literal('command'), request: z.object({ url: z.string() }) }),
+    ]),
+  );
+
+/** An oversized entry is stored without its previews, which the server does not need. */
+function serializeEntry(entry: OutboxEntry): string {
+  const json = JSON.stringify(entry);
+  const isOversized = new TextEncoder().encode(json).length > MAX_ENTRY_BYTES;
+  return isOversized ? JSON.stringify({ ...entry, previews: [] }) : json;
+}
+
+function getEntryKey(id: string): string {
+  return OUTBOX_KEY_PREFIX + id;
+}
 
 function createUnreadableEntry(id: string): OutboxEntry {
   return {
@@ -46,17 +76,19 @@ export class Outbox {
     this.setEntries(await Promise.all(keys.map((key) => this.readEntry(key))));
   }
 
-  /** Adds or replaces `entries`. If storage rejects them, the outbox is unchanged. */
-  async put(entries: OutboxEntry[]): Promise<void> {
-    const items = entries.map((entry): [string, string] => [
-      OUTBOX_KEY_PREFIX + entry.id,
-      JSON.stringify(entry),
-    ]);
-    await this.storage.setItems(items);
-    const ids = new Set(entries.map((entry) => entry.id));
-    // Parsing the stored JSON drops undefined fields, exactly as a restart would.
-    const storedEntries = items.map(([, json]): OutboxEntry => JSON.parse(json));
-    this.setEntries([...this.entries.filter((entry) => !ids.has(entry.id)), ...storedEntries]);
+  /** If storage rejects any of `entries`, none is added. */
+  async add(entries: OutboxEntry[]): Promise<void> {
+    try {
+      await this.storage.setItems(
+        entries.map((entry) => [getEntryKey(entry.id), serializeEntry(entry)]),
+      );
+    } catch (error) {
+      // A batch is not atomic on iOS, and a restart would send the part that was written.
+      await this.storage.removeItems(entries.map((entry) => getEntryKey(entry.id)));
+      throw error;
+    }
+    // The JSON round trip drops undefined fields, exactly as a restart would.
+    this.setEntries([...this.entries, ...JSON.parse(JSON.stringify(entries))]);
   }
 
   /** Kept in memory only: after a restart the entry is sent again, and gets the same refusal. */
@@ -64,10 +96,21 @@ export class Outbox {
     this.entries = this.entries.map((entry) => (entry.id === id ? { ...entry, refusal } : entry));
   }
 
-  async remove(ids: string[]): Promise<void> {
+  /** If storage rejects the removal, the entries stay, as they would after a restart. */
+  async removeUnsent(ids: string[]): Promise<void> {
+    await this.storage.removeItems(ids.map(getEntryKey));
+    this.dropEntries(ids);
+  }
+
+  /** Never rejects: an entry that stays in storage is replayed, and gets its first outcome. */
+  async removeAnswered(ids: string[]): Promise<void> {
+    await this.storage.removeItems(ids.map(getEntryKey)).catch(() => undefined);
+    this.dropEntries(ids);
+  }
+
+  private dropEntries(ids: string[]): void {
     const removedIds = new Set(ids);
     this.entries = this.entries.filter((entry) => !removedIds.has(entry.id));
-    await this.storage.removeItems(ids.map((id) => OUTBOX_KEY_PREFIX + id));
   }
 
   private setEntries(entries: OutboxEntry[]): void {
@@ -77,7 +120,7 @@ export class Outbox {
   private async readEntry(key: string): Promise<OutboxEntry> {
     try {
       const entry: OutboxEntry = JSON.parse((await this.storage.getItem(key)) ?? '');
-      if (entry.formatVersion === OUTBOX_FORMAT_VERSION) return entry;
+      if (storedEntrySchema.safeParse(entry).success) return entry;
     } catch {
       // Reported to the user through the entry below.
     }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { AccountStorage } from '@/lib/session/AccountStorage';
 
 import { EMPTY_TABLE, type AnyRow, type AnyTable, type Tables } from './entities';
@@ -6,18 +8,27 @@ import { EMPTY_REPLICA, type Replica } from './replica';
 const KEY_PREFIX = 'replica/';
 const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
 const FORMAT_VERSION = 1;
+/** The largest table that is stored in 16 chunks rather than 256. */
+const MAX_SMALL_TABLE_SIZE = 12_000;
 
-interface Manifest extends Omit<Replica, 'tables'> {
-  formatVersion: number;
-  generation: number;
+const manifestSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  generation: z.int(),
   /** Per entity, the storage key of each chunk. */
-  chunkKeys: Record<string, Record<string, string>>;
-}
+  chunkKeys: z.record(z.string(), z.record(z.string(), z.string())),
+  cursor: z.string(),
+  scopeIds: z.array(z.string()),
+  syncedAt: z.number().nullable(),
+  clockOffset: z.number(),
+});
 
-/** Splits a table by the first hex digit of each id, since Android cannot read a 2 MB value. */
+type Manifest = z.infer<typeof manifestSchema>;
+
+/** Splits a table by the leading hex digits of each id, since Android cannot read a 2 MB value. */
 function splitIntoChunks(table: AnyTable): Record<string, AnyRow[]> {
+  const digitCount = table.size > MAX_SMALL_TABLE_SIZE ? 2 : 1;
   const chunks: Record<string, AnyRow[]> = {};
-  for (const row of table.values()) (chunks[row.id.charAt(0)] ??= []).push(row);
+  for (const row of table.values()) (chunks[row.id.slice(0, digitCount)] ??= []).push(row);
   return chunks;
 }
 
@@ -36,26 +47,36 @@ function listChunkKeys(chunkKeys: Manifest['chunkKeys']): string[] {
 export class ReplicaStorage {
   private storedTables: Tables = {};
   private chunkKeys: Manifest['chunkKeys'] = {};
+  /** Zero while no stored replica is known to be readable. */
   private generation = 0;
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly storage: AccountStorage) {}
 
-  /** Returns an empty replica if the stored one is unreadable; the next sync then refills it. */
+  /**
+   * Returns an empty replica if the stored one is unreadable. The failure can be transient, so the
+   * stored one is deleted only when the next save replaces it.
+   */
   async load(): Promise<Replica> {
     try {
       const replica = await this.readReplica();
-      await this.removeUnusedChunks();
+      void this.runInOrder(() => this.removeUnusedChunks());
       return replica;
     } catch {
-      await this.clear();
       return EMPTY_REPLICA;
     }
   }
 
-  /** Never rejects. If the disk is full, the stored copy is given up and the rows stay in memory. */
+  /** Never rejects. If `replica` does not fit on the disk, nothing stays stored. */
   save(replica: Replica): Promise<void> {
-    return this.runInOrder(() => this.writeReplica(replica).catch(() => this.removeAllKeys()));
+    const replaceAllKeys = async (): Promise<void> => {
+      await this.removeAllKeys();
+      await this.writeReplica(replica).catch(() => this.removeAllKeys());
+    };
+    // The disk can have room for one replica, but not for old and new chunks side by side.
+    return this.runInOrder(() =>
+      this.generation === 0 ? replaceAllKeys() : this.writeReplica(replica).catch(replaceAllKeys),
+    );
   }
 
   /** Never rejects. */
@@ -76,11 +97,9 @@ export class ReplicaStorage {
   }
 
   private async readReplica(): Promise<Replica> {
-    const { formatVersion, generation, chunkKeys, ...position } =
-      await this.readJson<Manifest>(MANIFEST_KEY);
-    if (formatVersion !== FORMAT_VERSION) {
-      throw new Error(`Replica formatVersion ${formatVersion} is not ${FORMAT_VERSION}.`);
-    }
+    const { generation, chunkKeys, cursor, scopeIds, syncedAt, clockOffset } = manifestSchema.parse(
+      await this.readJson(MANIFEST_KEY),
+    );
     const tableEntries = Object.entries(chunkKeys).map(async ([entity, keys]) => {
       const chunks = await Promise.all(
         Object.values(keys).map((key) => this.readJson<AnyRow[]>(key)),
@@ -90,7 +109,7 @@ export class ReplicaStorage {
     this.storedTables = Object.fromEntries(await Promise.all(tableEntries));
     this.chunkKeys = chunkKeys;
     this.generation = generation;
-    return { ...position, tables: this.storedTables };
+    return { tables: this.storedTables, cursor, scopeIds, syncedAt, clockOffset };
   }
 
   private async writeReplica({ tables, ...position }: Replica): Promise<void> {
@@ -141,6 +160,7 @@ export class ReplicaStorage {
   private async removeAllKeys(): Promise<void> {
     this.storedTables = {};
     this.chunkKeys = {};
+    this.generation = 0;
     await this.storage.removeItem(MANIFEST_KEY);
     await this.removeUnusedChunks();
   }

@@ -14,6 +14,9 @@ import { ReplicaStorage } from './ReplicaStorage';
 import { sendLeadingEntries } from './sendEntries';
 import { TableViews } from './TableViews';
 
+/** A scope that arrives whole can take this long on a slow connection. */
+const PULL_TIMEOUT_MS = 60_000;
+
 export interface SyncStatus {
   /** True while the latest attempt to sync has failed. */
   isOffline: boolean;
@@ -87,7 +90,9 @@ export class SyncEngine {
 
   async enqueueHeld(...edits: Edit[]): Promise<HeldEdits> {
     // With nothing queued, a time that a wrong clock left in the future no longer orders anything.
-    if (this.outbox.entries.length === 0 && this.heldIds.size === 0) this.lastEditedAt = 0;
+    if (this.heldIds.size === 0 && this.outbox.entries.every((entry) => entry.refusal)) {
+      this.lastEditedAt = 0;
+    }
     const entries = edits.map((edit) => this.createEntry(edit));
     const ids = entries.map((entry) => entry.id);
     ids.forEach((id) => this.heldIds.add(id));
@@ -99,12 +104,13 @@ export class SyncEngine {
         ids.forEach((id) => this.heldIds.delete(id));
         void this.synchronize();
       },
-      cancel: () => this.removeEntries(ids.filter((id) => this.heldIds.delete(id))),
+      cancel: () => this.cancelEntries(ids.filter((id) => this.heldIds.has(id))),
     };
   }
 
-  dismissRefusals(): Promise<void> {
-    return this.removeEntries(this.status.getState().refusedEntries.map((entry) => entry.id));
+  async dismissRefusals(): Promise<void> {
+    await this.outbox.removeAnswered(this.status.getState().refusedEntries.map(({ id }) => id));
+    this.publishViews();
   }
 
   /** Sends the outbox, then pulls, in a cycle that starts after this call. Resolves to its success. */
@@ -112,7 +118,8 @@ export class SyncEngine {
     this.nextCycle ??= this.currentCycle.then(() => {
       this.nextCycle = null;
       const cycle = this.runCycle();
-      this.currentCycle = cycle;
+      // A subscriber that throws rejects this cycle, and must not stop the later ones.
+      this.currentCycle = cycle.catch(() => undefined);
       return cycle;
     });
     return this.nextCycle;
@@ -143,14 +150,16 @@ export class SyncEngine {
 
   private async pullChanges(): Promise<void> {
     const { api, clock } = this.options;
-    const reply = await api.request('get', '/sync', { query: { since: this.replica.cursor } });
+    const reply = await api.request('get', '/sync', {
+      query: { since: this.replica.cursor },
+      timeoutMs: PULL_TIMEOUT_MS,
+    });
     this.replica = applySyncReply(this.replica, reply, clock.getNow().getTime());
-    const reflectedIds = [...this.appliedIds];
     this.publishViews();
 
     await this.replicaStorage.save(this.replica);
+    await this.outbox.removeAnswered([...this.appliedIds]);
     this.appliedIds.clear();
-    await this.removeEntries(reflectedIds);
   }
 
   private createEntry(edit: Edit): OutboxEntry {
@@ -168,10 +177,10 @@ export class SyncEngine {
 
   private async storeEntries(entries: OutboxEntry[]): Promise<void> {
     try {
-      await this.outbox.put(entries).catch(async () => {
+      await this.outbox.add(entries).catch(async () => {
         // Cached rows can be fetched again, so they make room for edits, which cannot.
         await this.replicaStorage.clear();
-        await this.outbox.put(entries);
+        await this.outbox.add(entries);
       });
     } catch (cause) {
       entries.forEach(({ id }) => this.heldIds.delete(id));
@@ -183,10 +192,14 @@ export class SyncEngine {
     }
   }
 
-  private async removeEntries(ids: string[]): Promise<void> {
-    const removal = this.outbox.remove(ids);
+  /** If storage rejects the removal, the entries stay shown and are sent by the next cycle. */
+  private async cancelEntries(ids: string[]): Promise<void> {
+    try {
+      await this.outbox.removeUnsent(ids);
+    } finally {
+      ids.forEach((id) => this.heldIds.delete(id));
+    }
     this.publishViews();
-    await removal;
   }
 
   private publishViews(): void {
