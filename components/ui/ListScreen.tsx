@@ -9,7 +9,7 @@ type ListScreenProps<Item> = Omit<ScreenProps, 'children'> &
   Omit<FlashListProps<Item>, 'onRefresh'>;
 
 /** FlashList throws if a late layout event reaches a handler whose index has left the data. */
-function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
+export function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
   const latestOnLayout = useRef(onLayout);
   useLayoutEffect(() => {
     latestOnLayout.current = onLayout;

@@ -9,7 +9,7 @@ import {
   type Ref,
 } from 'react';
 
-import { EmptyState, RowGroupItem, Text, useScrollProps } from '@/components/ui';
+import { EmptyState, ListCell, RowGroupItem, Text, useScrollProps } from '@/components/ui';
 import { useSync } from '@/lib/sync/hooks';
 
 import type { Checklist } from '../checklist';
@@ -88,6 +88,7 @@ export function ItemList({ ref, checklist, onOpenSheet }: ItemListProps): ReactE
     <FlashList
       ref={list}
       {...scrollProps}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       data={entries}
