@@ -53,14 +53,11 @@ export function listEndedDates(seriesRides: readonly Ride[], endsAt: Date, now: 
   );
 }
 
-export function buildSeriesEnd(
-  seriesId: string,
-  seriesRides: readonly Ride[],
-  endsAt: Date,
-  now: Date,
-): Edit {
-  return addPreviews(
-    buildUpdate('carpoolSeries', seriesId, { endsAt: endsAt.toISOString() }),
-    previewRemovals(listEndedDates(seriesRides, endsAt, now).flat()),
-  );
+/** Deletes a series that would keep no date, because no screen could reach it or its guest links. */
+export function buildSeriesEnd(seriesId: string, seriesRides: readonly Ride[], endsAt: Date, now: Date): Edit {
+  const endedRides = listEndedDates(seriesRides, endsAt, now).flat();
+  const edit = endedRides.length === seriesRides.length
+      ? buildDelete('carpoolSeries', seriesId)
+      : buildUpdate('carpoolSeries', seriesId, { endsAt: endsAt.toISOString() });
+  return addPreviews(edit, previewRemovals(endedRides));
 }

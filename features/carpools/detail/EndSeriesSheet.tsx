@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmSheet, OptionCard, type SheetProps } from '@/components/ui';
-import { goBack } from '@/lib/navigation';
 import { useNow } from '@/lib/runtime';
 import { useSync } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast';
@@ -33,7 +33,7 @@ export function EndSeriesSheet({
       buildSeriesEnd(getGroupId(carpool), seriesRides, endsNow ? now : startAt, now),
     );
     showToast({ message: endsNow ? 'The series has ended.' : 'This is now the last date.' });
-    if (!sync.getTable('carpool').has(carpool.id)) goBack();
+    if (!sync.getTable('carpool').has(carpool.id)) router.dismissTo('/organize?pane=carpools');
   }
 
   return (

@@ -22,7 +22,7 @@ export function EditCarpoolScreen(): ReactElement {
   const { id, target } = useLocalSearchParams<{ id: string; target?: string }>();
   const carpool = useRow('carpool', id);
   const series = useRow('carpoolSeries', target === 'series' ? carpool?.seriesId : null);
-  if (!carpool) return <MissingScreen noun="carpool" />;
+  if (carpool?.kind !== 'carpool') return <MissingScreen noun="carpool" />;
   return <EditForm carpool={carpool} series={series} />;
 }
 

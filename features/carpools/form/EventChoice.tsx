@@ -69,13 +69,13 @@ export function EventChoice({ onSelect }: { onSelect(eventId: string): void }): 
         icon="add"
         tint="orange"
         title="Make a new event"
-        description="For something that isn’t on a calendar yet"
+        description="If it isn’t on a calendar yet"
         onPress={openEventForm}
       />
       {upcomingEvents.length >= MIN_SEARCHABLE_EVENTS && (
         <TextField
           label="Find an event"
-          placeholder="Soccer"
+          placeholder="Search by name"
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}

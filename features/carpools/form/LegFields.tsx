@@ -16,11 +16,11 @@ const DIRECTION_OPTIONS = [
 ] as const;
 
 const LEG_TEXTS = {
-  to: { time: 'Leave', pickup: 'Pickup spot', placeholder: 'School, front gate', anchor: 'starts' },
+  to: { time: 'Leave', pickup: 'Pickup spot',  anchor: 'starts' },
   from: {
     time: 'Head home',
     pickup: 'Pickup spot going home',
-    placeholder: 'North parking lot',
+    
     anchor: 'ends',
   },
 };
@@ -81,7 +81,7 @@ function DepartureFields({
         control={control}
         name={`${direction}.pickupText`}
         label={texts.pickup}
-        placeholder={texts.placeholder}
+        placeholder="Optional"
         returnKeyType="done"
       />
     </View>

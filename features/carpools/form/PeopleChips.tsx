@@ -11,6 +11,8 @@ interface PeopleChipsProps extends Omit<FieldProps, 'children'> {
   selectedIds: readonly string[];
   onChange(personIds: string[]): void;
   addLabel: string;
+/** Members who are offered in the sheet behind `addLabel` instead of as chips. */
+otherPeople?: readonly Person[];
 }
 
 /** Toggles each person in one tap, and adds a tracked person to the circle on the spot. */
@@ -19,8 +21,7 @@ export function PeopleChips({
   people,
   selectedIds,
   onChange,
-  addLabel,
-  ...fieldProps
+  addLabel, otherPeople = [], ...fieldProps
 }: PeopleChipsProps): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
 
@@ -29,8 +30,12 @@ export function PeopleChips({
     onChange(selectedIds.includes(personId) ? otherIds : [...otherIds, personId]);
   }
 
-  return (
-    <Field {...fieldProps}>
+  function addPerson(personId: string): void {
+setIsAdding(false);
+togglePerson(personId);
+}
+
+return (<Field {...fieldProps}>
       <View role="group" aria-label={fieldProps.label} className="flex-row flex-wrap gap-2">
         {people.map((person) => (
           <Chip
@@ -45,13 +50,8 @@ export function PeopleChips({
         <Button variant="ghost" icon="add" label={addLabel} onPress={() => setIsAdding(true)} />
       </View>
       <Sheet isOpen={isAdding} onClose={() => setIsAdding(false)} title={addLabel}>
-        <AddPersonForm
-          scopeId={circleId}
-          onAdded={(personId) => {
-            setIsAdding(false);
-            togglePerson(personId);
-          }}
-        />
+        {otherPeople.length > 0 && (<Field label="Already in this circle"><View className="flex-row flex-wrap gap-2">{otherPeople.map(({id, name}) => <Chip key={id} label={name} onPress={() => addPerson(id)} className="max-w-full" />)}</View></Field>)}
+<AddPersonForm scopeId={circleId} onAdded={addPerson} />
       </Sheet>
     </Field>
   );

@@ -6,7 +6,10 @@ import { useCirclePeople } from '@/features/people/useCircles';
 import { PeopleChips } from './PeopleChips';
 import type { RideValues } from './rideValues';
 
-/** A tracked person can ride or drive but not both, so each list omits those of the other. */
+/**
+ * A tracked person can ride or drive but not both. Most are children, so they appear among the
+ * candidates only once they have been added as a guest driver.
+ */
 export function PeopleFields({ control }: { control: Control<RideValues> }): ReactElement {
   const circleId = useWatch({ control, name: 'scopeId' });
   const riders = useController({ control, name: 'riderIds' });
@@ -16,8 +19,9 @@ export function PeopleFields({ control }: { control: Control<RideValues> }): Rea
   const listTrackedExcept = (personIds: string[]): typeof people =>
     people.filter((person) => !person.hasAccount && !personIds.includes(person.id));
 
-  return (
-    <>
+  const guests = people.filter(({ id, hasAccount }) => !hasAccount && candidates.field.value.includes(id));
+
+return (<>
       <PeopleChips
         label="Who rides"
         addLabel="Add a rider"
@@ -32,7 +36,8 @@ export function PeopleFields({ control }: { control: Control<RideValues> }): Rea
         addLabel="Add a guest driver"
         hint="A guest needs no app. They answer through a link that you send them."
         circleId={circleId}
-        people={[...accountHolders, ...listTrackedExcept(riders.field.value)]}
+        people={[...accountHolders, ...guests]}
+otherPeople={listTrackedExcept([...riders.field.value, ...candidates.field.value])}
         selectedIds={candidates.field.value}
         onChange={candidates.field.onChange}
         error={candidates.fieldState.error?.message}

@@ -53,7 +53,7 @@ function GuestRow({ carpool, guest }: { carpool: Carpool; guest: Person }): Reac
         isOpen={openSheet === 'actions'}
         onClose={closeSheet}
         title={`${guest.name}’s link`}
-        subtitle="It works in any browser, and shows first names, times and pickup spots only."
+        subtitle="It opens in any browser, and shows these rides with first names only."
         actions={[
           isCandidate && { icon: 'share-outline', label: 'Send link', onPress: shareLink },
           isCandidate && { icon: 'copy-outline', label: 'Copy link', onPress: copyLink },

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Avatar, Badge, ListRow, TextButton } from '@/components/ui';
 import { getPersonLabel, type Person } from '@/features/people/people';
@@ -15,6 +16,8 @@ import { useBusyLookup } from '../useBusyLookup';
 import { useCarpoolPermissions } from '../useCarpoolPermissions';
 
 const NUDGE_INTERVAL_MS = 60 * 60_000;
+/** On a narrower screen, the subtitle alone marks the suggestion. */
+const MIN_WIDTH_FOR_BADGE = 360;
 
 interface CandidateRowProps {
   ride: Ride;
@@ -32,6 +35,7 @@ function OwnAnswerRow({ ride, person, isSuggested }: CandidateRowProps): ReactEl
   const isOffline = useSyncStatus((status) => status.isOffline);
   const hasCalendar = useRows('calendarSource').length > 0;
   const listBusyTitles = useBusyLookup();
+const { width, fontScale } = useWindowDimensions();
   const response = ride.leg.responses[person.id];
 
   function describeResponse(): string {
@@ -47,8 +51,7 @@ function OwnAnswerRow({ ride, person, isSuggested }: CandidateRowProps): ReactEl
       subtitle={describeResponse()}
       leading={<Avatar name={person.name} color={person.color} />}
       trailing={
-        isSuggested &&
-        response === 'unanswered' && (
+        isSuggested && width / fontScale >= MIN_WIDTH_FOR_BADGE && (
           <Badge label="Suggested" tint="green" icon="sparkles-outline" />
         )
       }

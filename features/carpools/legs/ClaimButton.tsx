@@ -29,7 +29,7 @@ export function ClaimButton({ ride }: { ride: Ride }): ReactElement {
         isOpen={isWarningOpen}
         onClose={() => setIsWarningOpen(false)}
         title="You have something then"
-        message={`This ride overlaps with ${formatList(busyTitles)}. Only you can see that.`}
+        message={`This ride overlaps with ${formatList(busyTitles)}. Only you see this warning.`}
         confirmLabel="Drive anyway"
         isDestructive={false}
         onConfirm={() => claimLeg(session, ride.leg)}

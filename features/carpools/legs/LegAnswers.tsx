@@ -5,11 +5,12 @@ import { Avatar, Divider, IconButton, ListRow, Notice } from '@/components/ui';
 import { findPeople } from '@/features/people/people';
 import { usePeople } from '@/features/people/usePeople';
 import { useNow } from '@/lib/runtime';
+import { useProfile } from '@/lib/sync/hooks';
 import { formatList } from '@/utils/text';
 
 import { CandidateRow } from './CandidateRow';
 import { describeConfirmation } from './legWording';
-import { isDriverNeeded, isUpcoming, type Ride } from '../rides';
+import { isClaimPending, isDriverNeeded, isUpcoming, type Ride } from '../rides';
 import { suggestDriver } from '../turns';
 import { useBusyLookup } from '../useBusyLookup';
 import { useGroupRides } from '../useRides';
@@ -17,7 +18,8 @@ import { useGroupRides } from '../useRides';
 /** Every candidate's answer. Once a leg has a driver, the other answers are collapsed. */
 export function LegAnswers({ ride }: { ride: Ride }): ReactElement {
   const { leg } = ride;
-  const now = useNow();
+  const { id: userId } = useProfile();
+const now = useNow();
   const people = usePeople();
   const seriesRides = useGroupRides(ride.carpool);
   const listBusyTitles = useBusyLookup();
@@ -30,7 +32,7 @@ export function LegAnswers({ ride }: { ride: Ride }): ReactElement {
     .sort((first, second) => Number(second.isMe) - Number(first.isMe));
   const hasTurns = ride.carpool.seriesId !== null || leg.requestedDriverId !== null;
   const suggestedId =
-    hasTurns && isDriverNeeded(ride, now) ? suggestDriver(ride, seriesRides, now) : null;
+    hasTurns && isDriverNeeded(ride, now) && !isClaimPending(leg, userId) ? suggestDriver(ride, seriesRides, now) : null;
   const busyTitles = driver?.isMe && isUpcoming(ride, now) ? listBusyTitles(ride) : [];
   const drivingText = driver?.isMe ? 'You’re driving' : `${driver?.name} is driving`;
 
