@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   addGuests,
+  chooseMenuAction,
   createPrivateEvent,
   getLeg,
   getLegButton,
@@ -27,8 +28,12 @@ test('a guest claims a leg without an account, and the organizer’s open screen
   page,
 }) => {
   const dana = await world.getAccount('Dana');
-  await addGuests(dana, 'Rosa');
   const organizer = await world.openPhone('Dana', await getLegPath(dana), PHONE_OPTIONS);
+  await chooseMenuAction(organizer, 'Edit every date');
+  await organizer.getButton('Add a guest driver').click();
+  await organizer.getField('Their name').fill('Rosa');
+  await organizer.getButton('Add person').click();
+  await organizer.getButton('Save').click();
 
   await page.goto(await sendGuestLink(organizer));
   await page.getByRole('button', { name: 'I’ll drive' }).first().click();

@@ -79,6 +79,8 @@ test('creating and sharing out a series', async ({ world }) => {
   await phone.getButton('Next').click();
   await phone.getControl('radio', 'Soccer families').click();
   await captureScreen(phone.page, 'carpool-new-people');
+  await phone.getButton('Add a guest driver').click();
+  await captureSheet(phone, 'carpool-new-guest');
   await phone.getButton('Next').click();
   await captureScreen(phone.page, 'carpool-new-times');
   await phone.getButton('Create carpool').click();

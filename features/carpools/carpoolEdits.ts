@@ -54,9 +54,15 @@ export function listEndedDates(seriesRides: readonly Ride[], endsAt: Date, now: 
 }
 
 /** Deletes a series that would keep no date, because no screen could reach it or its guest links. */
-export function buildSeriesEnd(seriesId: string, seriesRides: readonly Ride[], endsAt: Date, now: Date): Edit {
+export function buildSeriesEnd(
+  seriesId: string,
+  seriesRides: readonly Ride[],
+  endsAt: Date,
+  now: Date,
+): Edit {
   const endedRides = listEndedDates(seriesRides, endsAt, now).flat();
-  const edit = endedRides.length === seriesRides.length
+  const edit =
+    endedRides.length === seriesRides.length
       ? buildDelete('carpoolSeries', seriesId)
       : buildUpdate('carpoolSeries', seriesId, { endsAt: endsAt.toISOString() });
   return addPreviews(edit, previewRemovals(endedRides));

@@ -12,7 +12,11 @@ const NUDGE = { fireAt: NOW.toISOString() } as LocalNudge;
 
 async function pressDrive(pressCount: number, nudges: Partial<Row<'nudge'>>[] = []) {
   const { carpool, leg } = buildRide(30);
-  const { session } = await createOfflineSession({ carpool: [carpool], leg: [leg], nudge: nudges as Row<'nudge'>[] });
+  const { session } = await createOfflineSession({
+    carpool: [carpool],
+    leg: [leg],
+    nudge: nudges as Row<'nudge'>[],
+  });
   for (let index = 0; index < pressCount; index++) {
     const row = session.sync.getTable('leg').get(leg.id)!;
     await legNudgeTarget.handleAction('drive', row, { session, now: NOW, nudge: NUDGE });
@@ -26,11 +30,16 @@ test('a redelivered press claims once', async () => {
 
 test('a press does not claim a leg that moved after the notification', async () => {
   const fireAt = addMinutes(NOW, 5).toISOString();
-  expect(await pressDrive(1, [{ id: 'notice', targetId: 'leg-30', kind: 'moved', fireAt }])).toEqual([]);
+  expect(
+    await pressDrive(1, [{ id: 'notice', targetId: 'leg-30', kind: 'moved', fireAt }]),
+  ).toEqual([]);
 });
 
 test('the local reminder of a shuttle omits its title', async () => {
-  const { carpool, leg } = buildRide(30, buildClaimedFields(USER_ID), { kind: 'shuttle', title: 'Oncology' });
+  const { carpool, leg } = buildRide(30, buildClaimedFields(USER_ID), {
+    kind: 'shuttle',
+    title: 'Oncology',
+  });
   const { session } = await createOfflineSession({ carpool: [carpool], leg: [leg] });
   expect(legNudgeTarget.getLocalNudge(leg, session)).toMatchObject({ title: 'Your drive' });
 });

@@ -16,11 +16,11 @@ const DIRECTION_OPTIONS = [
 ] as const;
 
 const LEG_TEXTS = {
-  to: { time: 'Leave', pickup: 'Pickup spot',  anchor: 'starts' },
+  to: { time: 'Leave', pickup: 'Pickup spot', anchor: 'starts' },
   from: {
     time: 'Head home',
     pickup: 'Pickup spot going home',
-    
+
     anchor: 'ends',
   },
 };

@@ -11,8 +11,8 @@ interface PeopleChipsProps extends Omit<FieldProps, 'children'> {
   selectedIds: readonly string[];
   onChange(personIds: string[]): void;
   addLabel: string;
-/** Members who are offered in the sheet behind `addLabel` instead of as chips. */
-otherPeople?: readonly Person[];
+  /** Members who are offered in the sheet behind `addLabel` instead of as chips. */
+  otherPeople?: readonly Person[];
 }
 
 /** Toggles each person in one tap, and adds a tracked person to the circle on the spot. */
@@ -21,7 +21,9 @@ export function PeopleChips({
   people,
   selectedIds,
   onChange,
-  addLabel, otherPeople = [], ...fieldProps
+  addLabel,
+  otherPeople = [],
+  ...fieldProps
 }: PeopleChipsProps): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
 
@@ -31,11 +33,12 @@ export function PeopleChips({
   }
 
   function addPerson(personId: string): void {
-setIsAdding(false);
-togglePerson(personId);
-}
+    setIsAdding(false);
+    togglePerson(personId);
+  }
 
-return (<Field {...fieldProps}>
+  return (
+    <Field {...fieldProps}>
       <View role="group" aria-label={fieldProps.label} className="flex-row flex-wrap gap-2">
         {people.map((person) => (
           <Chip
@@ -50,8 +53,16 @@ return (<Field {...fieldProps}>
         <Button variant="ghost" icon="add" label={addLabel} onPress={() => setIsAdding(true)} />
       </View>
       <Sheet isOpen={isAdding} onClose={() => setIsAdding(false)} title={addLabel}>
-        {otherPeople.length > 0 && (<Field label="Already in this circle"><View className="flex-row flex-wrap gap-2">{otherPeople.map(({id, name}) => <Chip key={id} label={name} onPress={() => addPerson(id)} className="max-w-full" />)}</View></Field>)}
-<AddPersonForm scopeId={circleId} onAdded={addPerson} />
+        {otherPeople.length > 0 && (
+          <Field label="Already in this circle">
+            <View className="flex-row flex-wrap gap-2">
+              {otherPeople.map(({ id, name }) => (
+                <Chip key={id} label={name} onPress={() => addPerson(id)} className="max-w-full" />
+              ))}
+            </View>
+          </Field>
+        )}
+        <AddPersonForm scopeId={circleId} onAdded={addPerson} />
       </Sheet>
     </Field>
   );

@@ -19,9 +19,12 @@ export function PeopleFields({ control }: { control: Control<RideValues> }): Rea
   const listTrackedExcept = (personIds: string[]): typeof people =>
     people.filter((person) => !person.hasAccount && !personIds.includes(person.id));
 
-  const guests = people.filter(({ id, hasAccount }) => !hasAccount && candidates.field.value.includes(id));
+  const guests = people.filter(
+    ({ id, hasAccount }) => !hasAccount && candidates.field.value.includes(id),
+  );
 
-return (<>
+  return (
+    <>
       <PeopleChips
         label="Who rides"
         addLabel="Add a rider"
@@ -37,7 +40,7 @@ return (<>
         hint="A guest needs no app. They answer through a link that you send them."
         circleId={circleId}
         people={[...accountHolders, ...guests]}
-otherPeople={listTrackedExcept([...riders.field.value, ...candidates.field.value])}
+        otherPeople={listTrackedExcept([...riders.field.value, ...candidates.field.value])}
         selectedIds={candidates.field.value}
         onChange={candidates.field.onChange}
         error={candidates.fieldState.error?.message}

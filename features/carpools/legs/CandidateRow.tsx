@@ -35,7 +35,7 @@ function OwnAnswerRow({ ride, person, isSuggested }: CandidateRowProps): ReactEl
   const isOffline = useSyncStatus((status) => status.isOffline);
   const hasCalendar = useRows('calendarSource').length > 0;
   const listBusyTitles = useBusyLookup();
-const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const response = ride.leg.responses[person.id];
 
   function describeResponse(): string {
@@ -51,7 +51,8 @@ const { width, fontScale } = useWindowDimensions();
       subtitle={describeResponse()}
       leading={<Avatar name={person.name} color={person.color} />}
       trailing={
-        isSuggested && width / fontScale >= MIN_WIDTH_FOR_BADGE && (
+        isSuggested &&
+        width / fontScale >= MIN_WIDTH_FOR_BADGE && (
           <Badge label="Suggested" tint="green" icon="sparkles-outline" />
         )
       }

@@ -19,7 +19,7 @@ import { useGroupRides } from '../useRides';
 export function LegAnswers({ ride }: { ride: Ride }): ReactElement {
   const { leg } = ride;
   const { id: userId } = useProfile();
-const now = useNow();
+  const now = useNow();
   const people = usePeople();
   const seriesRides = useGroupRides(ride.carpool);
   const listBusyTitles = useBusyLookup();
@@ -32,7 +32,9 @@ const now = useNow();
     .sort((first, second) => Number(second.isMe) - Number(first.isMe));
   const hasTurns = ride.carpool.seriesId !== null || leg.requestedDriverId !== null;
   const suggestedId =
-    hasTurns && isDriverNeeded(ride, now) && !isClaimPending(leg, userId) ? suggestDriver(ride, seriesRides, now) : null;
+    hasTurns && isDriverNeeded(ride, now) && !isClaimPending(leg, userId)
+      ? suggestDriver(ride, seriesRides, now)
+      : null;
   const busyTitles = driver?.isMe && isUpcoming(ride, now) ? listBusyTitles(ride) : [];
   const drivingText = driver?.isMe ? 'You’re driving' : `${driver?.name} is driving`;
 
