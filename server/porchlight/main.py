@@ -17,7 +17,6 @@ from porchlight.accounts.token_revocation import create_revocation_job
 from porchlight.billing.receipts import NoStoreReceiptVerifier, ReceiptVerifier
 from porchlight.billing.router import create_billing_router
 from porchlight.calendars.router import router as calendars_router
-from porchlight.care.router import router as care_router
 from porchlight.carpools.router import router as carpools_router
 from porchlight.checklists.generator import ChecklistGenerator
 from porchlight.checklists.generator_factory import create_checklist_generator
@@ -114,7 +113,6 @@ def create_app(settings: Settings, services: Services, jobs: Sequence[Job] = JOB
         calendar_workflows_router,
         create_checklists_router(services.checklist_generator),
         carpools_router,
-        care_router,
     ):
         app.include_router(router)
     return app

@@ -1,5 +1,0 @@
-"""HTTP routes."""
-
-from fastapi import APIRouter
-
-router = APIRouter()
