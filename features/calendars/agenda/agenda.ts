@@ -12,6 +12,7 @@ import {
   type AgendaEntry,
   type TimeRange,
 } from './entries';
+import { listNearbyEvents } from './listNearbyEvents';
 import { findOverlaps, type Overlap } from './overlaps';
 
 export const OVERLAP_INBOX_DAY_COUNT = 14;
@@ -85,7 +86,8 @@ export function listDayItems({ entries, overlaps }: Agenda, day: Date, userId: s
 /** The titles of what `drive`'s driver is already doing at that time. */
 export function listBusyTitles(input: AgendaInput, drive: Drive): string[] {
   const drives = [...input.drives.filter(({ legId }) => legId !== drive.legId), drive];
-  const { overlaps } = buildAgenda({ ...input, drives, dismissedKeys: new Set() }, drive);
+  const events = listNearbyEvents(input.events, drive);
+  const { overlaps } = buildAgenda({ ...input, events, drives, dismissedKeys: new Set() }, drive);
   return overlaps
     .filter(({ entries }) => entries.some(({ id }) => id === drive.legId))
     .flatMap(({ entries }) => entries.filter(({ id }) => id !== drive.legId))
