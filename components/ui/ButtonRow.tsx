@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-const MIN_BUTTON_WIDTH = 116;
+const MIN_BUTTON_WIDTH = 128;
 
 /** Lays buttons out at equal widths, and stacks them when the screen is narrow or text is large. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
