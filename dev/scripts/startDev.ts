@@ -1,6 +1,6 @@
 import { concurrently } from 'concurrently';
 
-import { getVenvProgram, REPOSITORY_DIRECTORY, SERVER_DIRECTORY } from './python';
+import { getVenvProgram, REPOSITORY_DIRECTORY, runVenvProgram, SERVER_DIRECTORY } from './python';
 
 const commands = [
   { name: 'server', command: `"${getVenvProgram('python')}" -m dev.main`, cwd: SERVER_DIRECTORY },
@@ -13,6 +13,7 @@ const commands = [
   },
 ];
 
+runVenvProgram('python', ['-m', 'dev.prepare_database']);
 console.log('Porchlight is starting at http://localhost:8081. Ctrl-C stops it.');
 concurrently(commands, { killOthersOn: ['failure', 'success'] }).result.catch(() =>
   process.exit(1),
