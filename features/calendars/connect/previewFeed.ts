@@ -1,7 +1,8 @@
 import { parseISO } from 'date-fns';
 
-import { expandCalendar, type Occurrence } from '@/features/calendars/ics/expandCalendar';
+import type { Occurrence } from '@/features/calendars/ics/expandCalendar';
 import { readCalendarName } from '@/features/calendars/ics/readCalendarName';
+import { expandFeedForImport } from '@/features/calendars/import/expandFeedForImport';
 import { getImportWindow } from '@/features/calendars/import/importWindow';
 import type { ImportServices } from '@/features/calendars/import/readSource';
 import {
@@ -37,14 +38,8 @@ export async function previewFeed(
 
     const text = await feedDownloader.download(url);
     const now = clock.getNow();
-    const { start: windowStart, end: windowEnd } = getImportWindow(now);
     const { timeZone } = localization.getPreferences();
-    const occurrences = await expandCalendar(text, {
-      windowStart,
-      windowEnd,
-      timeZone,
-      onProgress,
-    });
+    const occurrences = await expandFeedForImport(text, getImportWindow(now), timeZone, onProgress);
     const upcomingOccurrences = occurrences.filter(({ end }) => parseISO(end) > now);
     return { url, name: readCalendarName(text), upcomingOccurrences };
   } catch (error) {

@@ -1,11 +1,9 @@
-export const MAX_OCCURRENCE_COUNT = 5000;
-
 const MESSAGES = {
   empty_body: 'text is empty',
   html_page: 'text is an HTML document',
   not_a_calendar: 'text has no BEGIN:VCALENDAR line',
   truncated: 'text has no closing END:VCALENDAR line',
-  too_many_occurrences: `the window contains more than ${MAX_OCCURRENCE_COUNT} occurrences`,
+  too_many_occurrences: 'the window contains more than maxOccurrenceCount occurrences',
 };
 
 export type FeedErrorCode = keyof typeof MESSAGES;

@@ -1,6 +1,6 @@
 import type { ExpansionContext, Occurrence } from './createOccurrence';
 import { expandEvents } from './expandEvents';
-import { FeedError, MAX_OCCURRENCE_COUNT } from './FeedError';
+import { FeedError } from './FeedError';
 import { createEventClassifier, readGroupKey } from './filterEvents';
 import { EVENT_PROPERTY_NAMES, type FeedEvent, parseEvent } from './parseEvent';
 import { createPropertyParser } from './parseProperties';
@@ -16,6 +16,8 @@ export type ExpandOptions = {
   windowEnd: Date;
   /** The phone's IANA zone, in which dates and floating times are read. */
   timeZone: string;
+  /** Defaults to 100,000, which bounds the memory used. */
+  maxOccurrenceCount?: number;
   /** Receives the completed fraction after each time slice, and 1 at the end. */
   onProgress?: (fraction: number) => void;
 };
@@ -31,8 +33,11 @@ type Feed = {
 
 const TIME_SLICE_MS = 30;
 const READING_FRACTION = 0.4;
+const DEFAULT_MAX_OCCURRENCE_COUNT = 100_000;
 /** Bounds the work on instances that are never counted, such as excluded ones. */
 const MAX_STEP_COUNT = 500_000;
+/** Twice a year of hourly instances. A series beyond this is treated as having a malformed rule. */
+const MAX_SERIES_STEP_COUNT = 20_000;
 
 /**
  * Returns the occurrences in an iCalendar feed that overlap the window, sorted by start, UID, end
@@ -90,13 +95,39 @@ function* expandFeed(text: string, options: ExpandOptions): Steps<Occurrence[]> 
   const viewerZone = resolveViewerZone(options.timeZone);
   const resolveZone = createZoneResolver(zoneComponents, viewerZone, ruleCache);
   const context: ExpansionContext = { windowStart, windowEnd, viewerZone, resolveZone, ruleCache };
-  return yield* expandGroups(eventGroups, context);
+  const { maxOccurrenceCount = DEFAULT_MAX_OCCURRENCE_COUNT } = options;
+  return yield* expandGroups(eventGroups, context, maxOccurrenceCount);
 }
 
-function* expandGroups(eventGroups: string[][], context: ExpansionContext): Steps<Occurrence[]> {
+/** Returns the occurrences of one UID's `events`, and how many instances were examined. */
+function* expandGroup(
+  events: FeedEvent[],
+  context: ExpansionContext,
+  progress: number,
+): Steps<{ occurrences: Occurrence[]; stepCount: number }> {
+  const hasRules = events.some(({ rules }) => rules.length > 0);
+  const occurrences: Occurrence[] = [];
+  let stepCount = 0;
+
+  for (const occurrence of expandEvents(events, context)) {
+    if (occurrence) occurrences.push(occurrence);
+    else yield progress;
+    if (++stepCount > MAX_SERIES_STEP_COUNT && hasRules) {
+      const eventsWithoutRules = events.map((event) => ({ ...event, rules: [] }));
+      return { ...(yield* expandGroup(eventsWithoutRules, context, progress)), stepCount };
+    }
+  }
+  return { occurrences, stepCount };
+}
+
+function* expandGroups(
+  eventGroups: string[][],
+  context: ExpansionContext,
+  maxOccurrenceCount: number,
+): Steps<Occurrence[]> {
   const parseProperties = createPropertyParser(EVENT_PROPERTY_NAMES);
   const occurrencesByKey = new Map<string, Occurrence>();
-  let stepCount = 0;
+  let totalStepCount = 0;
 
   for (const [index, contents] of eventGroups.entries()) {
     const progress = READING_FRACTION + ((1 - READING_FRACTION) * index) / eventGroups.length;
@@ -107,13 +138,12 @@ function* expandGroups(eventGroups: string[][], context: ExpansionContext): Step
       yield progress;
     }
 
-    for (const occurrence of expandEvents(events, context)) {
-      if (occurrence) occurrencesByKey.set(createSortKey(occurrence), occurrence);
-      else yield progress;
-      stepCount++;
-      if (occurrencesByKey.size > MAX_OCCURRENCE_COUNT || stepCount > MAX_STEP_COUNT) {
-        throw new FeedError('too_many_occurrences');
-      }
+    const { occurrences, stepCount } = yield* expandGroup(events, context, progress);
+    for (const occurrence of occurrences)
+      occurrencesByKey.set(createSortKey(occurrence), occurrence);
+    totalStepCount += stepCount;
+    if (occurrencesByKey.size > maxOccurrenceCount || totalStepCount > MAX_STEP_COUNT) {
+      throw new FeedError('too_many_occurrences');
     }
   }
   const sortedKeys = [...occurrencesByKey.keys()].sort();

@@ -1,6 +1,5 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-import { expandCalendar } from '@/features/calendars/ics/expandCalendar';
 import type { Row } from '@/lib/sync/entities';
 import {
   DeviceCalendarError,
@@ -14,6 +13,7 @@ import {
   type UploadedOccurrence,
 } from './convertOccurrences';
 import { findDeviceCalendar } from './deviceConnections';
+import { expandFeedForImport } from './expandFeedForImport';
 import { getInstallationId } from './getInstallationId';
 
 type Connection = Row<'calendarConnection'>;
@@ -49,8 +49,9 @@ export async function readSource(
     [window.start.toISOString(), timeZone, text.replace(DTSTAMP_LINES, '')].join('\n'),
   );
   if (feedDigest === connection.feedDigest) return { feedDigest, changes: null };
-  const options = { windowStart: window.start, windowEnd: window.end, timeZone, onProgress };
-  const occurrences = convertFeedOccurrences(await expandCalendar(text, options));
+  const occurrences = convertFeedOccurrences(
+    await expandFeedForImport(text, window, timeZone, onProgress),
+  );
   return { feedDigest, changes: await findChanges(connection, occurrences) };
 }
 

@@ -1,4 +1,5 @@
-import { FeedError, MAX_OCCURRENCE_COUNT } from '@/features/calendars/ics/FeedError';
+import { FeedError } from '@/features/calendars/ics/FeedError';
+import { MAX_SOURCE_OCCURRENCE_COUNT } from '@/features/calendars/import/expandFeedForImport';
 import type { Schemas } from '@/lib/api/types';
 import { DeviceCalendarError } from '@/services/deviceCalendar/DeviceCalendarService';
 import { FeedDownloadError, MAX_FEED_MEGABYTES } from '@/services/feed/FeedDownloader';
@@ -18,7 +19,7 @@ export const SOURCE_ERROR_MESSAGES: Record<SourceErrorCause, string> = {
   html_page: 'This link opens a web page instead of a calendar.',
   not_a_calendar: 'This link opens a file that isn’t a calendar.',
   truncated: 'Only part of this calendar arrived.',
-  too_many_occurrences: `This calendar has more than the limit of ${MAX_OCCURRENCE_COUNT.toLocaleString('en-US')} events in a year.`,
+  too_many_occurrences: `This calendar has more than the limit of ${MAX_SOURCE_OCCURRENCE_COUNT.toLocaleString('en-US')} events in a year.`,
   user_occurrence_limit:
     'Together, your calendars have more than the limit of 10,000 events. Removing one makes room.',
   permission_revoked: 'Porchlight isn’t allowed to read the phone’s calendars.',
