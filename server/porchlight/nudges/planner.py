@@ -7,6 +7,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid5
 
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select
 
 from porchlight.accounts.models import User
@@ -16,6 +17,11 @@ from porchlight.nudges.schedule import QuietHours, plan_attempts
 from porchlight.sync.transaction import Transaction
 
 NOTICE_ATTEMPT = 0
+
+_SERIES_QUERY = select(Nudge).where(
+    col(Nudge.target_id) == any_(bindparam("target_ids", type_=ARRAY(Uuid))),
+    Nudge.attempt != NOTICE_ATTEMPT,
+)
 
 
 @dataclass(frozen=True)
@@ -68,11 +74,9 @@ def replace_nudges_in_bulk(
     transaction: Transaction, plans: Mapping[Target, Iterable[PlannedNudge]]
 ) -> None:
     """Does `replace_nudges` for each target in `plans`, with one query."""
-    statement = select(Nudge).where(
-        col(Nudge.target_id).in_([target.id for target in plans]), Nudge.attempt != NOTICE_ATTEMPT
-    )
+    parameters = {"target_ids": [target.id for target in plans]}
     stored: defaultdict[tuple[TargetType, UUID], dict[UUID, Nudge]] = defaultdict(dict)
-    for nudge in transaction.session.exec(statement):
+    for nudge in transaction.session.exec(_SERIES_QUERY, params=parameters):
         stored[nudge.target_type, nudge.target_id][nudge.id] = nudge
     for target, plan in plans.items():
         _apply_plan(transaction, target, plan, stored[target.type, target.id])
@@ -96,8 +100,10 @@ def send_notice(
     notice = PlannedNudge(
         kind, transaction.now, recipient.id, NOTICE_ATTEMPT, fire_at, wording, expires_at
     )
-    stored = transaction.session.get(Nudge, _derive_nudge_id(target, notice))
-    _write_nudge(transaction, target, notice, stored)
+    if stored := transaction.session.get(Nudge, _derive_nudge_id(target, notice)):
+        _update_nudge(stored, target, notice)
+    else:
+        _insert_nudges(transaction, target, [notice])
     return fire_at
 
 
@@ -138,15 +144,21 @@ def _apply_plan(
     plan: Iterable[PlannedNudge],
     stored: dict[UUID, Nudge],
 ) -> None:
+    additions = []
     for planned in plan:
-        nudge_id = _derive_nudge_id(target, planned)
-        nudge = stored.get(nudge_id)
-        if nudge is not None and nudge.fire_at <= transaction.now:
-            stored.pop(nudge_id).scope_id = target.scope_id
+        nudge = stored.pop(_derive_nudge_id(target, planned), None)
+        if nudge is None:
+            if planned.fire_at >= transaction.now:
+                additions.append(planned)
+        elif nudge.fire_at <= transaction.now:
+            nudge.scope_id = target.scope_id
         elif planned.fire_at >= transaction.now:
-            _write_nudge(transaction, target, planned, stored.pop(nudge_id, None))
-        elif nudge is not None and (released := _release_nudge(transaction, planned)):
-            _write_nudge(transaction, target, released, stored.pop(nudge_id))
+            _update_nudge(nudge, target, planned)
+        elif released := _release_nudge(transaction, planned):
+            _update_nudge(nudge, target, released)
+        else:
+            transaction.session.delete(nudge)
+    _insert_nudges(transaction, target, additions)
     for nudge in stored.values():
         transaction.session.delete(nudge)
 
@@ -166,10 +178,8 @@ def _derive_nudge_id(target: Target, planned: PlannedNudge) -> UUID:
     return uuid5(target.id, "/".join(map(str, parts)))
 
 
-def _write_nudge(
-    transaction: Transaction, target: Target, planned: PlannedNudge, stored: Nudge | None
-) -> None:
-    values: dict[str, Any] = {
+def _build_mutable_values(target: Target, planned: PlannedNudge) -> dict[str, Any]:
+    return {
         "scope_id": target.scope_id,
         "fire_at": planned.fire_at,
         "expires_at": planned.expires_at,
@@ -178,20 +188,27 @@ def _write_nudge(
         "body": planned.wording.body,
         "actions": planned.wording.actions,
     }
-    if stored is not None:
-        # Assigning an attribute is slow, and a replan leaves most of them unchanged.
-        stored.sqlmodel_update(
-            {name: value for name, value in values.items() if getattr(stored, name) != value}
-        )
-        return
-    transaction.session.add(
-        Nudge(
-            id=_derive_nudge_id(target, planned),
-            recipient_id=planned.recipient_id,
-            target_type=target.type,
-            target_id=target.id,
-            kind=planned.kind,
-            attempt=planned.attempt,
-            **values,
-        )
-    )
+
+
+def _update_nudge(nudge: Nudge, target: Target, planned: PlannedNudge) -> None:
+    # Assigning an attribute is slow, and a replan leaves most of them unchanged.
+    for name, value in _build_mutable_values(target, planned).items():
+        if getattr(nudge, name) != value:
+            setattr(nudge, name, value)
+
+
+def _insert_nudges(transaction: Transaction, target: Target, plan: list[PlannedNudge]) -> None:
+    rows = [
+        {
+            "id": _derive_nudge_id(target, planned),
+            "recipient_id": planned.recipient_id,
+            "target_type": target.type,
+            "target_id": target.id,
+            "kind": planned.kind,
+            "attempt": planned.attempt,
+            **_build_mutable_values(target, planned),
+        }
+        for planned in plan
+    ]
+    if rows:
+        transaction.insert_rows(Nudge, target.scope_id, rows)

@@ -16,7 +16,6 @@ from porchlight.sync.mutations import apply_mutation
 from porchlight.sync.pull import ChangeReader
 from porchlight.sync.schemas import (
     Mutation,
-    MutationOutcome,
     MutationsReply,
     derive_mutations_request_schema,
     derive_sync_reply_schema,
@@ -51,8 +50,7 @@ def create_sync_router(
         outcomes = []
         for mutation in mutations:
             operation = partial(apply_mutation, entities=entities_by_name, mutation=mutation)
-            result = run_once(context, user_id, mutation.id, operation)
-            outcomes.append(MutationOutcome.model_validate(result))
+            outcomes.append(run_once(context, user_id, mutation.id, operation))
         return MutationsReply(results=outcomes)
 
     router.add_api_websocket_route("/live", live_updates.serve_socket)

@@ -23,6 +23,7 @@ MAX_LOCK_ATTEMPTS = 50
 ResultT = TypeVar("ResultT")
 RowT = TypeVar("RowT", bound=SyncedRow)
 
+_INSERT_REMOVAL = insert(SyncRemoval)
 _COMMIT_SCOPE = text(
     """
     WITH scope AS (
@@ -172,17 +173,19 @@ class Transaction:
             [row.scope_id for row in added + updated] + [scope_id for _, scope_id, _ in removals]
         )
 
-        for row, scope_id, recipient_id in removals:
-            session.add(
-                SyncRemoval(
-                    scope_id=scope_id,
-                    recipient_id=recipient_id,
-                    version=self._record_change(scope_id, get_table_name(SyncRemoval)),
-                    table_name=get_table_name(type(row)),
-                    row_id=row.id,
-                    created_at=self.now,
-                )
-            )
+        tombstones = [
+            {
+                "scope_id": scope_id,
+                "recipient_id": recipient_id,
+                "version": self._record_change(scope_id, get_table_name(SyncRemoval)),
+                "table_name": get_table_name(type(row)),
+                "row_id": row.id,
+                "created_at": self.now,
+            }
+            for row, scope_id, recipient_id in removals
+        ]
+        if tombstones:
+            session.connection().execute(_INSERT_REMOVAL, tombstones)
         for row in added + updated:
             row.version = self._record_change(row.scope_id, get_table_name(type(row)))
 
