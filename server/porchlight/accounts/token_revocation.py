@@ -40,27 +40,27 @@ def create_revocation_job(providers: IdentityProviders) -> Job:
 
 
 def revoke_pending_tokens(context: Context, providers: IdentityProviders) -> None:
-    """Revokes the newest tokens first, and stops at the first failure of a provider."""
-    while _revoke_next_token(context, providers):
-        pass
+    """Tries each token once, newest first. One that fails stays for the next run."""
+    statement = select(PendingRevocation.id).order_by(col(PendingRevocation.expires_at).desc())
+    with Session(context.engine) as session:
+        revocation_ids = session.exec(statement).all()
+    for revocation_id in revocation_ids:
+        _revoke_token(context, providers, revocation_id)
 
 
-def _revoke_next_token(context: Context, providers: IdentityProviders) -> bool:
-    """Returns whether to continue. The row lock keeps other workers off the token meanwhile."""
+def _revoke_token(context: Context, providers: IdentityProviders, revocation_id: UUID) -> None:
+    """The row lock keeps other workers off the token meanwhile."""
     now = context.clock.get_now()
     with Session(context.engine) as session, session.begin():
-        pending = session.exec(
-            select(PendingRevocation)
-            .order_by(col(PendingRevocation.expires_at).desc())
-            .limit(1)
-            .with_for_update(skip_locked=True)
-        ).first()
+        pending = session.get(
+            PendingRevocation, revocation_id, with_for_update={"skip_locked": True}
+        )
         if pending is None:
-            return False
+            return
         if pending.expires_at <= now:
             logger.error("Dropped revocation %s: it failed for %s", pending.id, RETRY_PERIOD)
         elif pending.provider not in providers:
-            return False
+            return
         else:
             try:
                 refresh_token = decrypt_text(context.settings, pending.refresh_token_ciphertext)
@@ -68,6 +68,5 @@ def _revoke_next_token(context: Context, providers: IdentityProviders) -> bool:
             except InvalidToken:
                 logger.error("Dropped revocation %s: SECRET_KEY has changed", pending.id)
             except UnavailableError:
-                return False
+                return
         session.delete(pending)
-        return True

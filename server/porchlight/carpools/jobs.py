@@ -1,11 +1,8 @@
 """Applies the deadlines of legs: confirmation, the unclaimed nudge, escalation and completion."""
 
-import logging
 from datetime import timedelta
-from functools import partial
-from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete
 
 from porchlight.carpools.leg_changes import change_legs
 from porchlight.carpools.leg_state import Tick
@@ -14,21 +11,13 @@ from porchlight.carpools.queries import list_rides
 from porchlight.core.context import Context
 from porchlight.core.database import connect_autocommit
 from porchlight.core.jobs import Job
-from porchlight.sync.transaction import Transaction, run_transaction
-
-logger = logging.getLogger(__name__)
+from porchlight.sync.periodic import Condition, run_per_scope
+from porchlight.sync.transaction import Transaction
 
 
 def advance_due_legs(context: Context) -> None:
     is_due = col(Leg.next_deadline_at) <= context.clock.get_now()
-    with connect_autocommit(context.engine) as connection:
-        circle_ids = connection.scalars(select(Leg.scope_id).where(is_due).distinct()).all()
-    for circle_id in circle_ids:
-        try:
-            run_transaction(context, partial(_advance_legs, circle_id), scope_ids=[circle_id])
-        except Exception:
-            # One circle's failure must not delay the rides of the others.
-            logger.exception("Advancing the legs of circle %s failed", circle_id)
+    run_per_scope(context, Leg, is_due, _advance_legs)
 
 
 def purge_postponed_notices(context: Context) -> None:
@@ -37,10 +26,9 @@ def purge_postponed_notices(context: Context) -> None:
         connection.execute(delete(PostponedNotice).where(is_sent))
 
 
-def _advance_legs(circle_id: UUID, transaction: Transaction) -> None:
-    is_due = col(Leg.next_deadline_at) <= transaction.now
+def _advance_legs(transaction: Transaction, condition: Condition) -> None:
     with change_legs(transaction) as changes:
-        for ride in list_rides(transaction.session, col(Leg.scope_id) == circle_id, is_due):
+        for ride in list_rides(transaction.session, condition):
             changes.apply_input(ride, Tick())
 
 

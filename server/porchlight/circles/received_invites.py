@@ -1,11 +1,10 @@
 """Copies addressed invites into their addressees' private scopes."""
 
 from datetime import datetime
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import exists
-from sqlmodel import Session, col, select
+from sqlmodel import col, select
 from sqlmodel.sql.expression import Select
 
 from porchlight.accounts.models import User
@@ -13,7 +12,8 @@ from porchlight.accounts.users import get_user
 from porchlight.circles.models import Circle, CircleMember, Invite, ReceivedInvite
 from porchlight.core.context import Context
 from porchlight.sync.entity import Edit
-from porchlight.sync.transaction import Transaction, run_transaction
+from porchlight.sync.periodic import Condition, run_per_scope
+from porchlight.sync.transaction import Transaction
 
 
 def deliver_addressed_invites(context: Context) -> None:
@@ -21,11 +21,8 @@ def deliver_addressed_invites(context: Context) -> None:
 
     As a job it keeps `POST /invites` identical, in reply and duration, for every address.
     """
-    with Session(context.engine) as session:
-        deliveries = session.exec(_select_deliveries(context.clock.get_now())).all()
-    for invite, user_id in deliveries:
-        operation = partial(_deliver_invite, invite_id=invite.id)
-        run_transaction(context, operation, scope_ids=[invite.scope_id, user_id])
+    invite_ids = _select_deliveries(context.clock.get_now()).with_only_columns(col(Invite.id))
+    run_per_scope(context, Invite, col(Invite.id).in_(invite_ids.correlate(None)), _deliver_invites)
 
 
 def answer_received_invite(_: Transaction, received_invite: ReceivedInvite, edit: Edit) -> None:
@@ -55,8 +52,8 @@ def _select_deliveries(now: datetime) -> Select[Invite, UUID]:
     )
 
 
-def _deliver_invite(transaction: Transaction, invite_id: UUID) -> None:
-    statement = _select_deliveries(transaction.now).where(Invite.id == invite_id)
+def _deliver_invites(transaction: Transaction, condition: Condition) -> None:
+    statement = _select_deliveries(transaction.now).where(condition)
     for invite, user_id in transaction.session.exec(statement).all():
         transaction.session.add(
             ReceivedInvite(
