@@ -25,6 +25,7 @@ def create_event(transaction: Transaction, creation: Creation[NewEventFields]) -
     if transaction.session.get(AbsentEvent, creation.row_id) is not None:
         raise create_duplicate_id_error(creation.row_id)
     _check_event_limit(transaction, source)
+    _record_author(transaction, source)
     require_people(transaction, source.scope_id, values.person_ids or [], field="personIds")
     event = Event(id=creation.row_id, scope_id=source.scope_id, **values.model_dump())
     _check_times(event)
@@ -51,7 +52,13 @@ def _move_event(transaction: Transaction, event: Event, source_id: UUID) -> None
     require_source_owner(transaction, transaction.session.get_one(CalendarSource, event.source_id))
     destination = _get_manual_source(transaction, source_id)
     _check_event_limit(transaction, destination)
+    _record_author(transaction, destination)
     event.scope_id = destination.scope_id
+
+
+def _record_author(transaction: Transaction, source: CalendarSource) -> None:
+    if source.owner_id != transaction.user_id:
+        source.has_other_authors = True
 
 
 def _get_manual_source(transaction: Transaction, source_id: UUID) -> CalendarSource:

@@ -77,6 +77,8 @@ class CalendarSource(SyncedRow, table=True):
     last_sync_at: datetime | None = None
     import_version: int = 0
     """Incremented by each successful import and each reconnection."""
+    has_other_authors: bool = False
+    """Whether a user other than `owner_id` has added an event to this manual source."""
     created_at: datetime
 
 

@@ -8,7 +8,7 @@ from porchlight.care.models import CareShuttle, MedicationRefill
 from porchlight.care.refill_nudges import replan_refill_nudges
 from porchlight.care.refills import remove_refill
 from porchlight.care.shuttles import remove_shuttle
-from porchlight.circles.membership import find_member
+from porchlight.circles.membership import exclude_person, find_member
 from porchlight.circles.models import Circle, CircleMember
 from porchlight.nudges.models import TargetType
 from porchlight.nudges.planner import delete_target_nudges
@@ -64,4 +64,4 @@ def _release_from_shuttles(transaction: Transaction, circle_id: UUID, person_id:
         if shuttle.patient_id == person_id:
             remove_shuttle(transaction, shuttle)
         elif person_id in shuttle.candidate_ids:
-            shuttle.candidate_ids = [each for each in shuttle.candidate_ids if each != person_id]
+            shuttle.candidate_ids = exclude_person(shuttle.candidate_ids, person_id)

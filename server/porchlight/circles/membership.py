@@ -53,6 +53,10 @@ def get_account_holder(
     return member
 
 
+def exclude_person(person_ids: Iterable[UUID], person_id: UUID) -> list[UUID]:
+    return [each for each in person_ids if each != person_id]
+
+
 def find_responsible_user_id(
     transaction: Transaction, scope_id: UUID, person_id: UUID
 ) -> UUID | None:

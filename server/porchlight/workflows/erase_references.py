@@ -8,11 +8,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 
-from porchlight.calendars.models import CalendarSource, Event
+from porchlight.calendars import lifecycle as calendars
 from porchlight.care.models import MedicationRefill
 from porchlight.care.refills import remove_refill
 from porchlight.checklists.models import ChecklistItem
 from porchlight.nudges.models import Nudge
+from porchlight.nudges.planner import NOTICE_ATTEMPT
 from porchlight.sync.models import SyncedRow
 from porchlight.sync.transaction import Transaction
 from porchlight.tasks.models import Task
@@ -26,7 +27,9 @@ def delete_notices_naming(transaction: Transaction, circle_ids: Sequence[UUID], 
         return
     name_pattern = re.compile(rf"(?<!\w){re.escape(name)}(?!\w)")
     statement = select(Nudge).where(
-        col(Nudge.scope_id).in_(circle_ids), Nudge.attempt == 0, Nudge.fire_at <= transaction.now
+        col(Nudge.scope_id).in_(circle_ids),
+        Nudge.attempt == NOTICE_ATTEMPT,
+        Nudge.fire_at <= transaction.now,
     )
     for notice in transaction.session.exec(statement).all():
         if name_pattern.search(f"{notice.title} {notice.body}"):
@@ -42,13 +45,7 @@ def erase_private_references(transaction: Transaction, user_id: UUID) -> None:
         transaction.require_scopes(row.scope_id for row in rows)
         return rows
 
-    def exclude_user(person_ids: list[UUID] | None) -> list[UUID]:
-        return [person_id for person_id in person_ids or [] if person_id != user_id]
-
-    for source in lock_rows(CalendarSource, col(CalendarSource.person_ids).contains([user_id])):
-        source.person_ids = exclude_user(source.person_ids) or [source.owner_id]
-    for event in lock_rows(Event, col(Event.person_ids).contains([user_id])):
-        event.person_ids = exclude_user(event.person_ids) or None
+    calendars.erase_user(transaction, user_id)
     for task in lock_rows(Task, col(Task.assignee_id) == user_id):
         task.assignee_id = None
     for item in lock_rows(ChecklistItem, col(ChecklistItem.assignee_id) == user_id):

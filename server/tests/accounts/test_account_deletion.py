@@ -1,11 +1,16 @@
+from datetime import timedelta
+
 import pytest
 from sqlmodel import Session, select
 
 from porchlight.accounts.models import PendingRevocation
 from porchlight.accounts.token_revocation import revoke_pending_tokens
+from porchlight.core.crypto import decrypt_text, encrypt_text
+from porchlight.core.errors import UnavailableError
 from tests.accounts.deletion_support import delete_account, find_traces, request_deletion
 from tests.accounts.provider_flow import create_provider_account, sign_in_with
 from tests.billing.support import purchase_plan
+from tests.calendars.support import build_occurrence, create_source, get_only_event, upload_events
 from tests.checklists.support import create_checklist, create_item
 from tests.circles.support import create_invite, list_member_names, remove_member
 from tests.support.concurrency import run_concurrently, wait_until
@@ -124,6 +129,18 @@ def test_private_assignments_to_the_user_are_cleared(server, dana, sam, circle_i
     assert find_traces(server, sam.id) == {}
 
 
+def test_an_event_that_comes_back_does_not_name_the_deleted_user(dana, sam, circle_id):
+    source_id = create_source(dana)
+    upload_events(dana, source_id, [build_occurrence()])
+    dana.update_row("event", get_only_event(dana)["id"], personIds=[dana.id, sam.id])
+    upload_events(dana, source_id, [])
+
+    delete_account(sam)
+
+    upload_events(dana, source_id, [build_occurrence()])
+    assert get_only_event(dana)["personIds"] == [dana.id]
+
+
 def test_a_waiting_sign_in_email_is_erased_and_not_sent(server, dana):
     server.http.post("/auth/email", json={"email": dana.email})
 
@@ -166,3 +183,25 @@ def test_deletion_succeeds_while_apple_is_down_and_revokes_later(server):
 
     wait_until(retry_revocation)
     assert provider.apple.refresh_tokens == set()
+
+
+def test_a_token_that_the_provider_refuses_does_not_block_the_others(server):
+    class SelectiveProvider:
+        def revoke_refresh_token(self, refresh_token, now):
+            if refresh_token == "refused":
+                raise UnavailableError("provider_unavailable", detail="HTTP 400", message="")
+
+    with Session(server.context.engine) as session, session.begin():
+        for day_count, token in enumerate(["older", "refused", "newer"], start=1):
+            session.add(
+                PendingRevocation(
+                    provider="apple",
+                    refresh_token_ciphertext=encrypt_text(server.context.settings, token),
+                    expires_at=server.clock.get_now() + timedelta(days=day_count),
+                )
+            )
+
+    revoke_pending_tokens(server.context, {"apple": SelectiveProvider()})
+
+    [pending] = list_pending_revocations(server)
+    assert decrypt_text(server.context.settings, pending.refresh_token_ciphertext) == "refused"
