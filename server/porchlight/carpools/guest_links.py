@@ -54,6 +54,7 @@ def create_guest_link(
     )
     # Rehashing an existing link keeps the returned URL valid after SECRET_KEY has changed.
     link.token_hash = derive_token_hash(settings, link.id)
+    link.holder_ids = sorted({*link.holder_ids, transaction.user_id})
     transaction.session.add(link)
     return GuestLinkReply(id=link.id, url=build_guest_url(settings, link.id))
 
@@ -68,8 +69,14 @@ def revoke_guest_link(transaction: Transaction, link_id: UUID) -> None:
         require_organizer(
             transaction, series or transaction.session.get_one(Carpool, link.group_id)
         )
-    set_guest_email(transaction, link, None)
-    transaction.session.delete(link)
+    _delete_link(transaction, link)
+
+
+def revoke_person_links(transaction: Transaction, circle_id: UUID, person_id: UUID) -> None:
+    """Revokes the circle's links whose URL `person_id` has, as their guest or as a member."""
+    for link in list_guest_links(transaction.session, col(GuestLink.scope_id) == circle_id):
+        if person_id in (link.person_id, *link.holder_ids):
+            _delete_link(transaction, link)
 
 
 def set_guest_email(transaction: Transaction, link: GuestLink, email: str | None) -> None:
@@ -82,6 +89,11 @@ def set_guest_email(transaction: Transaction, link: GuestLink, email: str | None
 def find_guest_link(settings: Settings, session: Session, token: str) -> GuestLink | None:
     links = list_guest_links(session, col(GuestLink.token_hash) == hash_secret(settings, token))
     return links[0] if links else None
+
+
+def _delete_link(transaction: Transaction, link: GuestLink) -> None:
+    set_guest_email(transaction, link, None)
+    transaction.session.delete(link)
 
 
 def _is_guardian(transaction: Transaction, circle_id: UUID, person_id: UUID) -> bool:

@@ -1,4 +1,4 @@
-"""What carpools do when a workflow changes an event, a member or a user."""
+"""What carpools do when a workflow changes an event, a member, a circle or a user."""
 
 from functools import cache, partial
 from uuid import UUID
@@ -8,19 +8,22 @@ from sqlmodel import col, delete, select
 from porchlight.calendars.models import CalendarSource, Event
 from porchlight.carpools.departures import EventTimes, move_departure
 from porchlight.carpools.event_copy import can_read_scope, copy_event_values
+from porchlight.carpools.guest_links import revoke_person_links
 from porchlight.carpools.leg_changes import LegChanges, change_legs
-from porchlight.carpools.leg_state import Move, RemovePerson, Tick
+from porchlight.carpools.leg_state import Move, NoticeKind, RemovePerson, SetCancelled, Tick
 from porchlight.carpools.leg_storage import PLANNING_HORIZON
-from porchlight.carpools.models import Carpool, CarpoolSeries, GuestLink, Leg, PostponedNotice, Ride
+from porchlight.carpools.models import Carpool, CarpoolSeries, Leg, PostponedNotice, Ride
 from porchlight.carpools.postponed_notices import (
     reschedule_postponed_emails,
     withdraw_person_notices,
 )
-from porchlight.carpools.queries import group_by_carpool, list_guest_links, list_rides
+from porchlight.carpools.queries import group_by_carpool, list_rides
 from porchlight.carpools.series import extend_series
 from porchlight.carpools.service import set_leg_riders, update_cancellation
-from porchlight.circles.membership import list_memberships
+from porchlight.circles.membership import exclude_person, list_memberships
 from porchlight.circles.models import Circle
+from porchlight.core.email_outbox import QueuedEmail
+from porchlight.nudges.models import Nudge
 from porchlight.sync.transaction import Transaction
 
 
@@ -61,16 +64,13 @@ def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -
     all_series = session.exec(select(CarpoolSeries).where(CarpoolSeries.scope_id == circle_id))
     rows: list[Carpool | CarpoolSeries] = [*all_series, *(ride.carpool for ride in rides)]
     for row in rows:
-        row.rider_ids = [each for each in row.rider_ids if each != person_id]
-        row.candidate_ids = [each for each in row.candidate_ids if each != person_id]
+        row.rider_ids = exclude_person(row.rider_ids, person_id)
+        row.candidate_ids = exclude_person(row.candidate_ids, person_id)
         if row.organizer_id == person_id:
             row.organizer_id = owner_id
 
+    revoke_person_links(transaction, circle_id, person_id)
     with change_legs(transaction, departing_id=person_id) as changes:
-        for link in list_guest_links(
-            session, col(GuestLink.scope_id) == circle_id, col(GuestLink.person_id) == person_id
-        ):
-            session.delete(link)
         for ride in rides:
             leg = ride.leg
             leg.nudge_times = {
@@ -79,6 +79,35 @@ def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -
             set_leg_riders(changes, ride, leg.rider_ids)
             changes.apply_input(ride, RemovePerson(person_id))
     withdraw_person_notices(transaction, circle_id, person_id)
+
+
+def cancel_circle_rides(transaction: Transaction, circle_id: UUID) -> None:
+    """Cancels the upcoming rides of a circle that is about to be deleted.
+
+    Only cancellations outlive the circle: their emails stay queued, and their notifications move
+    to the recipients' private scopes.
+    """
+    session = transaction.session
+    postponed_cancellation_ids = select(PostponedNotice.id).where(
+        PostponedNotice.scope_id == circle_id, PostponedNotice.kind == NoticeKind.CANCELLED
+    )
+    session.exec(
+        delete(QueuedEmail).where(
+            col(QueuedEmail.scope_id) == circle_id,
+            col(QueuedEmail.id).not_in(postponed_cancellation_ids),
+        )
+    )
+    is_upcoming = col(Leg.depart_at) > transaction.now
+    with change_legs(transaction, transaction.user_id) as changes:
+        for ride in list_rides(session, col(Leg.scope_id) == circle_id, is_upcoming):
+            changes.apply_input(ride, SetCancelled(True))
+    cancellations = select(Nudge).where(
+        Nudge.scope_id == circle_id,
+        Nudge.kind == NoticeKind.CANCELLED,
+        col(Nudge.expires_at) > transaction.now,
+    )
+    for nudge in session.exec(cancellations).all():
+        nudge.scope_id = nudge.recipient_id or circle_id
 
 
 def replan_user_nudges(transaction: Transaction, user_id: UUID) -> None:

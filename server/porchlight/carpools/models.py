@@ -142,6 +142,8 @@ class GuestLink(SyncedRow, table=True):
     group_id: UUID
     person_id: UUID
     token_hash: str = Field(unique=True)
+    holder_ids: list[UUID] = define_id_list_field()
+    """The members who have received the URL. The link is revoked when one of them leaves."""
     email: str | None = None
     has_email: bool = False
     """Synced in place of `email`, which the circle does not see."""

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlmodel import col, delete
+from sqlmodel import col
 
 from porchlight.accounts.users import get_user
 from porchlight.billing.entitlements import refresh_entitlements
 from porchlight.calendars import lifecycle as calendars
+from porchlight.carpools import lifecycle as carpools
 from porchlight.circles.invites import delete_invites
 from porchlight.circles.membership import (
     get_account_holder,
@@ -14,7 +15,6 @@ from porchlight.circles.membership import (
     list_members,
 )
 from porchlight.circles.models import Circle, Invite, MemberRole
-from porchlight.core.email_outbox import QueuedEmail
 from porchlight.sync.transaction import Transaction
 
 
@@ -32,7 +32,7 @@ def transfer_ownership(transaction: Transaction, circle: Circle, owner_id: UUID)
 
 
 def delete_circle(transaction: Transaction, circle: Circle) -> None:
-    """Deletes every row of `circle` except shared calendars, which return to their owners.
+    """Cancels the rides of `circle` and deletes its rows. Shared calendars return to their owners.
 
     Every row that was loaded before the call is detached from the session afterwards.
     """
@@ -41,7 +41,7 @@ def delete_circle(transaction: Transaction, circle: Circle) -> None:
         transaction.touch_scope(user_id)
     calendars.return_shared_sources(transaction, circle.id)
     delete_invites(transaction, col(Invite.scope_id) == circle.id)
-    transaction.session.exec(delete(QueuedEmail).where(col(QueuedEmail.scope_id) == circle.id))
+    carpools.cancel_circle_rides(transaction, circle.id)
     transaction.delete_scope(circle.id)
     if circle.is_household:
         refresh_entitlements(transaction, user_ids)

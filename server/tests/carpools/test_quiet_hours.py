@@ -101,3 +101,11 @@ def test_driver_who_lost_the_leg_overnight_is_told_although_it_was_claimed(serve
     advance_clock_to(server, "03-10 07:00")
 
     assert len(list_emails(sam, RELEASE_HEADLINE)) == 1
+
+
+def test_turning_ride_emails_off_drops_one_that_is_waiting(server, released_leg, priya):
+    priya.update_row("user", priya.id, rideEmailsEnabled=False)
+
+    advance_clock_to(server, "03-10 07:00")
+
+    assert list_emails(priya, RELEASE_HEADLINE) == []
