@@ -51,7 +51,7 @@ test('a shuttle can still be answered after a lapse', async ({ world }) => {
   await expect(alex.getText(UPGRADE_HEADING)).toBeVisible();
 
   await alex.getText('Cardiology').click();
-  await alex.getButton('Release').click();
+  await alex.getButton(/^Release(: |$)/).click();
   await alex.getButton('Release the ride').click();
   await dana.getButton(/^I’ll drive/).click();
 
