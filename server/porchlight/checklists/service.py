@@ -11,7 +11,7 @@ from sqlmodel import func, select
 
 from porchlight.calendars.models import Event
 from porchlight.checklists.models import Checklist, ChecklistItem
-from porchlight.checklists.nudges import replan_item_nudges
+from porchlight.checklists.nudges import notify_assignee, replan_item_nudges
 from porchlight.checklists.schemas import NewChecklist, NewChecklistItem
 from porchlight.circles.membership import list_members, require_people
 from porchlight.circles.models import MemberKind
@@ -48,6 +48,8 @@ def update_checklist(transaction: Transaction, checklist: Checklist, edit: Edit)
             item.scope_id = scope_id
             if item.assignee_id not in assignable_ids:
                 item.assignee_id = None
+        # Withdraws waiting requests, which are rows of the previous scope.
+        delete_target_nudges(transaction, TargetType.ITEM, [item.id for item in items])
     edit.apply_to(checklist)
     for item in items:
         if item.due_at or item.snoozed_until:
@@ -76,9 +78,11 @@ def create_item(transaction: Transaction, creation: Creation[NewChecklistItem]) 
     transaction.session.add(item)
     if item.due_at:
         replan_item_nudges(transaction, checklist, item)
+    notify_assignee(transaction, checklist, item)
 
 
 def update_item(transaction: Transaction, item: ChecklistItem, edit: Edit) -> None:
+    is_reassigned = edit.changes.get("assignee_id", item.assignee_id) != item.assignee_id
     edit.apply_to(item)
     if "done" in edit.changes:
         item.done_at = (item.done_at or edit.edited_at) if item.done else None
@@ -87,7 +91,12 @@ def update_item(transaction: Transaction, item: ChecklistItem, edit: Edit) -> No
     if "assignee_id" in edit.changes:
         _check_assignee(transaction, item)
     checklist = transaction.session.get_one(Checklist, item.checklist_id)
+    if is_reassigned or item.done:
+        # Withdraws a waiting request to the assignee, which replanning would keep.
+        delete_target_nudges(transaction, TargetType.ITEM, [item.id])
     replan_item_nudges(transaction, checklist, item)
+    if is_reassigned:
+        notify_assignee(transaction, checklist, item)
 
 
 def delete_item(transaction: Transaction, item: ChecklistItem) -> None:

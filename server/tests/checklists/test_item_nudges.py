@@ -19,8 +19,12 @@ def item_id(dana, sam, checklist_id):
     return create_item(dana, checklist_id, assigneeId=sam.id, dueAt=TOMORROW)
 
 
+def list_nudges(account, kind):
+    return [nudge for nudge in account.list_rows("nudge") if nudge["kind"] == kind]
+
+
 def find_first_nudge(account):
-    return min(account.list_rows("nudge"), key=lambda nudge: nudge["fireAt"], default=None)
+    return min(list_nudges(account, "due"), key=lambda nudge: nudge["fireAt"], default=None)
 
 
 def remove_from_circle(account, circle_id):
@@ -110,3 +114,26 @@ def test_a_departing_members_checklist_passes_to_the_circles_owner(dana, sam, ci
 
     assert dana.find_row("checklist", checklist_id)["ownerId"] == dana.id
     assert find_first_nudge(dana)["targetId"] == item_id
+
+
+def test_the_assignee_of_an_undated_item_is_told(dana, sam, checklist_id):
+    create_item(dana, checklist_id, assigneeId=sam.id)
+
+    [notice] = list_nudges(sam, "assigned")
+    assert (notice["title"], notice["body"]) == (
+        "Life jackets",
+        "Dana asked you, for Lake weekend.",
+    )
+
+
+def test_taking_an_item_oneself_sends_no_notice(sam, checklist_id):
+    create_item(sam, checklist_id, assigneeId=sam.id)
+
+    assert list_nudges(sam, "assigned") == []
+
+
+@pytest.mark.parametrize("changes", [{"assigneeId": None}, {"done": True}])
+def test_a_request_is_withdrawn_when_it_no_longer_applies(dana, sam, item_id, changes):
+    dana.update_row("checklistItem", item_id, **changes)
+
+    assert list_nudges(sam, "assigned") == []
