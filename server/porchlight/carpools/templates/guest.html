@@ -23,7 +23,7 @@
   <div class="heading">
     <div>
       <p class="label">{{ leg.direction }}</p>
-      <h3>Leave {{ leg.time }}</h3>
+      <h3>{{ 'Pickup' if leg.direction == 'Shuttle' else 'Leave' }} {{ leg.time }}</h3>
     </div>
     {{ render_chip(leg) }}
   </div>

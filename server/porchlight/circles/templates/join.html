@@ -1,7 +1,7 @@
 {% extends "core/templates/page.html" %}
 {% block title %}You’re invited to Porchlight{% endblock %}
 {% block style %}
-    #code { margin: 8px 0 0; padding: 14px; background: var(--inset); border-radius: 14px; font-size: 30px; font-weight: 600; letter-spacing: 4px; text-align: center; user-select: all; }
+    #code { margin: 8px 0 0; padding: 14px; background: var(--inset); border-radius: 14px; font-size: min(30px, 7.5vw); font-weight: 600; letter-spacing: 0.1em; white-space: nowrap; text-align: center; user-select: all; }
 {% endblock %}
 {% block content %}
 <h1>You’re invited</h1>
