@@ -22,6 +22,7 @@ export function buildProfile(overrides: Partial<Row<'user'>> = {}): Row<'user'> 
     plan: 'solo',
     planRenewsAt: null,
     entitledUntil: null,
+    seatCircleId: null,
     aiAssistsUsed: 0,
     aiPeriodStart: null,
     ...overrides,

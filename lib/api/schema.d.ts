@@ -3785,6 +3785,8 @@ export interface components {
             planRenewsAt: string | null;
             /** Entitleduntil */
             entitledUntil: string | null;
+            /** Seatcircleid */
+            seatCircleId: string | null;
             /** Aiassistsused */
             aiAssistsUsed: number;
             /** Aiperiodstart */

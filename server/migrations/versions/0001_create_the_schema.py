@@ -839,6 +839,7 @@ def upgrade() -> None:
         ),
         sa.Column("plan_renews_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("entitled_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("seat_circle_id", sa.Uuid(), nullable=True),
         sa.Column("ai_assists_used", sa.Integer(), nullable=False),
         sa.Column("ai_period_start", sa.Date(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),

@@ -47,6 +47,8 @@ class User(SyncedRow, table=True):
     plan_renews_at: datetime | None = None
     entitled_until: datetime | None = None
     """The end of paid access, through the user's own plan or a household seat."""
+    seat_circle_id: UUID | None = None
+    """Of the households that others own, the one whose owner's plan runs longest."""
     ai_assists_used: int = 0
     ai_period_start: date | None = None
     created_at: datetime

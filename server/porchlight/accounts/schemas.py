@@ -43,5 +43,6 @@ class UserRow(RowSchema, ProfileFields):
     plan: Plan
     plan_renews_at: datetime | None
     entitled_until: datetime | None
+    seat_circle_id: UUID | None
     ai_assists_used: int
     ai_period_start: date | None

@@ -29,8 +29,10 @@ def refresh_entitlements(transaction: Transaction, user_ids: Iterable[UUID]) -> 
     users = transaction.session.exec(select(User).where(col(User.id).in_(list(user_ids)))).all()
     transaction.require_scopes(user.id for user in users)
     for user in users:
-        end_times = [user.plan_renews_at, *_list_seat_end_times(transaction, user.id)]
-        user.entitled_until = max(filter(None, end_times), default=None)
+        seat_end_time, user.seat_circle_id = max(
+            _list_paid_seats(transaction, user.id), default=(None, None)
+        )
+        user.entitled_until = max(filter(None, (user.plan_renews_at, seat_end_time)), default=None)
 
 
 def refresh_household_entitlements(transaction: Transaction, owner_id: UUID) -> None:
@@ -45,14 +47,17 @@ def refresh_household_entitlements(transaction: Transaction, owner_id: UUID) -> 
     refresh_entitlements(transaction, {owner_id, *filter(None, member_ids)})
 
 
-def _list_seat_end_times(transaction: Transaction, user_id: UUID) -> list[datetime | None]:
-    """A seat shares the owner's own plan, never a seat that the owner holds elsewhere."""
+def _list_paid_seats(transaction: Transaction, user_id: UUID) -> list[tuple[datetime, UUID]]:
+    """Returns each seat's end time and circle id.
+
+    A seat shares the owner's own plan, never a seat that the owner holds elsewhere.
+    """
     seats = transaction.session.exec(
         select(Circle.id, User.plan_renews_at)
         .join(CircleMember, col(CircleMember.scope_id) == Circle.id)
         .join(User, col(User.id) == Circle.owner_id)
-        .where(CircleMember.user_id == user_id, Circle.is_household)
+        .where(CircleMember.user_id == user_id, Circle.is_household, Circle.owner_id != user_id)
     ).all()
     # An owner's plan changes only under the lock of their household, so that lock covers the read.
     transaction.require_scopes(circle_id for circle_id, _ in seats)
-    return [end_time for _, end_time in seats]
+    return [(end_time, circle_id) for circle_id, end_time in seats if end_time]

@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.billing.support import is_entitled, lapse_plan, purchase_plan
+from tests.billing.support import get_profile, is_entitled, lapse_plan, purchase_plan
 from tests.support.concurrency import run_concurrently
 
 
@@ -25,6 +25,14 @@ def test_a_lapse_reaches_the_members_next_sync(dana, sam, household_id):
 
     assert [row["id"] for row in sam.pull_changes(cursor)["rows"]["user"]] == [sam.id]
     assert not is_entitled(sam)
+
+
+def test_the_profile_names_the_household_that_pays(dana, sam, priya, household_id):
+    paid_household_id = priya.create_circle("Mom’s care", members=[sam], is_household=True)
+
+    purchase_plan(priya)
+
+    assert get_profile(sam)["seatCircleId"] == paid_household_id
 
 
 def test_an_ordinary_circle_shares_no_plan(dana, sam, circle_id):
