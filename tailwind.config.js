@@ -14,11 +14,12 @@ module.exports = {
       ...Object.fromEntries(Object.keys(palette.light).map((token) => [token, `var(--${token})`])),
     },
     // Android cannot synthesize weights of a bundled font, so each weight is its own family.
+    // On phones, NativeWind's preset replaces families named `sans` or `serif` with system fonts.
     fontFamily: {
-      serif: 'PlayfairDisplay_600SemiBold',
-      sans: 'Outfit_400Regular',
-      'sans-medium': 'Outfit_500Medium',
-      'sans-semibold': 'Outfit_600SemiBold',
+      heading: 'PlayfairDisplay_600SemiBold',
+      body: 'Outfit_400Regular',
+      'body-medium': 'Outfit_500Medium',
+      'body-semibold': 'Outfit_600SemiBold',
     },
     extend: {
       borderRadius: { badge: '14px', field: '18px', card: '24px', sheet: '32px' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
@@ -6,19 +6,19 @@ import type { ColorToken } from '@/constants/theme';
 import { useColors } from './useColors';
 
 const VARIANT_CLASSES = {
-  display: 'font-serif text-[44px] leading-[54px]',
-  title: 'font-serif text-[32px] leading-[40px]',
-  section: 'font-serif text-[21px] leading-[28px]',
-  cardTitle: 'font-sans-semibold text-[18px] leading-[24px]',
-  strong: 'font-sans-semibold text-[16px] leading-[22px]',
-  rowTitle: 'font-sans-medium text-[16px] leading-[22px]',
-  body: 'font-sans text-[16px] leading-[22px]',
-  button: 'font-sans-semibold text-[15px] leading-[20px]',
-  secondary: 'font-sans text-[14px] leading-[19px]',
-  secondaryStrong: 'font-sans-semibold text-[14px] leading-[19px]',
-  label: 'font-sans-semibold text-[12px] leading-[16px] uppercase tracking-[0.8px]',
-  caption: 'font-sans text-[12px] leading-[16px]',
-  captionStrong: 'font-sans-semibold text-[12px] leading-[16px]',
+  display: 'font-heading text-[44px] leading-[54px]',
+  title: 'font-heading text-[32px] leading-[40px]',
+  section: 'font-heading text-[21px] leading-[28px]',
+  cardTitle: 'font-body-semibold text-[18px] leading-[24px]',
+  strong: 'font-body-semibold text-[16px] leading-[22px]',
+  rowTitle: 'font-body-medium text-[16px] leading-[22px]',
+  body: 'font-body text-[16px] leading-[22px]',
+  button: 'font-body-semibold text-[15px] leading-[20px]',
+  secondary: 'font-body text-[14px] leading-[19px]',
+  secondaryStrong: 'font-body-semibold text-[14px] leading-[19px]',
+  label: 'font-body-semibold text-[12px] leading-[16px] uppercase tracking-[0.8px]',
+  caption: 'font-body text-[12px] leading-[16px]',
+  captionStrong: 'font-body-semibold text-[12px] leading-[16px]',
 };
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
@@ -31,6 +31,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorToken;
   /** Layout only: the font and color come from `variant` and `color`. */
   className?: string;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({
