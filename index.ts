@@ -2,5 +2,8 @@ import '@expo/metro-runtime';
 
 import { registerApp } from '@/bootstrap/registerApp';
 import { createNativeServices } from '@/services/createNativeServices';
+import { reloadOnTimeZoneChange } from '@/services/localization/reloadOnTimeZoneChange';
 
-registerApp(createNativeServices());
+const services = createNativeServices();
+reloadOnTimeZoneChange(services.localization);
+registerApp(services);

@@ -1,4 +1,5 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { NetworkMonitor } from './NetworkMonitor';
@@ -9,5 +10,9 @@ export function createNativeNetworkMonitor(): NetworkMonitor {
 
   const store = createStore(() => true);
   addEventListener(({ isConnected }) => store.setState(isConnected !== false));
+  // iOS reports no change that happens while the app is in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void refresh();
+  });
   return { isConnected: store.getState, subscribe: store.subscribe };
 }
