@@ -1,9 +1,18 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
+
+import { simulateFontScale } from './simulateFontScale';
 
 /** Fills the gaps between react-native-web and a phone that the preview would otherwise show. */
 export function patchBrowser(): void {
-  // BottomSheetTextInput calls this on blur, and react-native-web does not have it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // react-native-web lacks the first two, and always reports a screen reader.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  Object.assign(AccessibilityInfo, {
+    sendAccessibilityEvent: () => undefined,
+    isScreenReaderEnabled: async () => false,
+  });
+
+  const fontScale = localStorage.getItem('porchlight-dev.fontScale');
+  if (fontScale) simulateFontScale(Number(fontScale));
 
   const style = document.createElement('style');
   style.textContent = `

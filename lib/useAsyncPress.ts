@@ -4,7 +4,7 @@ import { showErrorToast } from './toast';
 
 export type PressHandler = () => unknown;
 
-/** Ignores presses while the promise of `onPress` is pending, and shows its rejection in a toast. */
+/** Ignores presses while the promise of `onPress` is pending, and shows its failure in a toast. */
 export function useAsyncPress(onPress: PressHandler | undefined): {
   isBusy: boolean;
   handlePress: () => Promise<void>;
@@ -14,12 +14,15 @@ export function useAsyncPress(onPress: PressHandler | undefined): {
 
   async function handlePress(): Promise<void> {
     if (isRunning.current) return;
-    const result = onPress?.();
-    if (!(result instanceof Promise)) return;
-
-    isRunning.current = true;
-    setIsBusy(true);
-    await result.catch(showErrorToast);
+    try {
+      const result = onPress?.();
+      if (!(result instanceof Promise)) return;
+      isRunning.current = true;
+      setIsBusy(true);
+      await result;
+    } catch (error) {
+      showErrorToast(error);
+    }
     isRunning.current = false;
     setIsBusy(false);
   }

@@ -52,6 +52,7 @@ export function AvatarStack({
   const hiddenCount = people.length - maxCount;
   return (
     <View
+      accessible
       role="img"
       aria-label={formatList(people.map((person) => person.name))}
       className="flex-row items-center pl-2"

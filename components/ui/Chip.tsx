@@ -82,6 +82,7 @@ export function ChoiceChips<Value>({
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="-mx-gutter grow-0"
       contentContainerClassName="px-gutter"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -14,6 +15,7 @@ export interface FieldProps {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, isLabelHidden, hint, error, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="gap-2">
       {!isLabelHidden && (

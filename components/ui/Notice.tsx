@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Tint } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { getTintForeground, TINT_BACKGROUNDS } from './tints';
 
@@ -28,10 +29,11 @@ export function Notice({
   role = 'status',
 }: NoticeProps): ReactElement {
   const color = getTintForeground(tint);
+  useAnnouncement(role === 'alert' ? message : null);
   return (
     <View
       role={role}
-      aria-live="polite"
+      aria-live={role === 'status' ? 'polite' : undefined}
       className={`flex-row items-center gap-2.5 rounded-field px-3.5 py-2.5 ${TINT_BACKGROUNDS[tint]}`}
     >
       <Icon name={icon} size={18} color={color} />

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import type { PressHandler } from '@/lib/useAsyncPress';
 
 import { ScreenFrame, useScrollProps, type ScreenFrameProps } from './ScreenFrame';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 const SECTION_GAP = 22;
 
@@ -14,10 +15,12 @@ export interface ScreenProps extends ScreenFrameProps {
 /** A scrolling screen whose children are its sections. Long lists use `ListScreen`. */
 export function Screen({ onRefresh, children, ...frameProps }: ScreenProps): ReactElement {
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
+  const revealProps = useRevealFocusedInput();
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
         {...scrollProps}
+        {...revealProps}
         contentContainerStyle={[
           contentContainerStyle,
           { flexGrow: 1, gap: SECTION_GAP },

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, View, type RefreshControlProps } from 'react-native';
+import { RefreshControl, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/theme';
@@ -7,7 +7,10 @@ import { goBack } from '@/lib/navigation';
 import { useAsyncPress, type PressHandler } from '@/lib/useAsyncPress';
 
 import { IconButton } from './IconButton';
+import { getBottomPadding } from './getBottomPadding';
+import { useIsSheetOpen } from './openSheets';
 import { useColors } from './useColors';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 /** Keeps the last row clear of a toast. */
 const CONTENT_BOTTOM_PADDING = 72;
@@ -36,36 +39,31 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const isTabScreen = use(IsTabScreenContext);
   const hasTopBar = !isTabScreen && Boolean(onBack ?? topBar);
+  const keyboardHeight = useKeyboardHeight();
+  // The keyboard belongs to the sheet while one is open.
+  const keyboardInset = useIsSheetOpen() ? 0 : keyboardHeight;
+  const isAboveBottomInset = isTabScreen || keyboardInset > 0;
 
   return (
     <View
       className="flex-1 bg-background"
-      style={{ paddingTop: Math.max(insets.top, MIN_EDGE_INSET) }}
+      style={{ paddingTop: Math.max(insets.top, MIN_EDGE_INSET), paddingBottom: keyboardInset }}
     >
-      {/* The keyboard covers the bottom inset, so the footer's padding for it is subtracted. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={footer ? MIN_EDGE_INSET - Math.max(insets.bottom, GUTTER) : 0}
-        style={{ flex: 1 }}
-      >
-        {hasTopBar && (
-          <View className="min-h-14 flex-row items-center gap-3 px-gutter py-1.5">
-            {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-            <View className="flex-1 flex-row items-center justify-end gap-2">{topBar}</View>
-          </View>
-        )}
-        {children}
-        {footer ? (
-          <View
-            className="gap-2 px-gutter pt-3"
-            style={{
-              paddingBottom: isTabScreen ? MIN_EDGE_INSET : Math.max(insets.bottom, GUTTER),
-            }}
-          >
-            {footer}
-          </View>
-        ) : null}
-      </KeyboardAvoidingView>
+      {hasTopBar && (
+        <View className="min-h-14 flex-row items-center gap-3 px-gutter py-1.5">
+          {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+          <View className="flex-1 flex-row items-center justify-end gap-2">{topBar}</View>
+        </View>
+      )}
+      {children}
+      {footer ? (
+        <View
+          className="gap-2 px-gutter pt-3"
+          style={{ paddingBottom: isAboveBottomInset ? MIN_EDGE_INSET : getBottomPadding(insets) }}
+        >
+          {footer}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -77,13 +75,15 @@ export function useScrollProps(onRefresh?: PressHandler): {
   refreshControl?: ReactElement<RefreshControlProps>;
 } {
   const { isBusy, handlePress } = useAsyncPress(onRefresh);
-  const { primary } = useColors();
+  const { primary, surface } = useColors();
+  const insets = useSafeAreaInsets();
+  const bottomInset = use(IsTabScreenContext) ? 0 : insets.bottom;
   return {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       paddingHorizontal: GUTTER,
       paddingTop: 6,
-      paddingBottom: CONTENT_BOTTOM_PADDING,
+      paddingBottom: CONTENT_BOTTOM_PADDING + bottomInset,
     },
     refreshControl: onRefresh && (
       <RefreshControl
@@ -91,6 +91,7 @@ export function useScrollProps(onRefresh?: PressHandler): {
         onRefresh={handlePress}
         tintColor={primary}
         colors={[primary]}
+        progressBackgroundColor={surface}
       />
     ),
   };

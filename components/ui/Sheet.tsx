@@ -13,12 +13,22 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type Text as NativeText,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, MOTION_DURATION_MS } from '@/constants/theme';
+import { MOTION_DURATION_MS } from '@/constants/theme';
 import { expireToast } from '@/lib/toast';
 
+import { getBottomPadding } from './getBottomPadding';
+import { useSheetRegistration } from './openSheets';
+import { getCoveredViewProps } from './screenReader';
 import { Text } from './Text';
 import { useColors } from './useColors';
 import { useHardwareBack } from './useHardwareBack';
@@ -73,6 +83,7 @@ function SheetModal(props: SheetProps & { onHidden(): void }): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const colors = useColors();
+  const { isTopmost } = useSheetRegistration(isOpen);
 
   // The library keeps the first `onDismiss` that it is given.
   const latestProps = useRef<typeof props | null>(props);
@@ -85,6 +96,16 @@ function SheetModal(props: SheetProps & { onHidden(): void }): ReactElement {
   function handleDismiss(): void {
     if (latestProps.current?.isOpen) latestProps.current.onClose();
     latestProps.current?.onHidden();
+  }
+
+  const heading = useRef<NativeText>(null);
+  const hasOpened = useRef(false);
+  function focusHeadingOnce(): void {
+    if (hasOpened.current || !heading.current) return;
+    hasOpened.current = true;
+    // A field with `autoFocus` has taken the screen reader's focus already.
+    if (TextInput.State.currentlyFocusedInput()) return;
+    AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
   }
 
   useEffect(() => {
@@ -113,6 +134,7 @@ function SheetModal(props: SheetProps & { onHidden(): void }): ReactElement {
       backgroundComponent={Background}
       handleComponent={Handle}
       backgroundStyle={{ backgroundColor: colors.background }}
+      onChange={focusHeadingOnce}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -122,10 +144,13 @@ function SheetModal(props: SheetProps & { onHidden(): void }): ReactElement {
           aria-modal
           onAccessibilityEscape={props.onClose}
           className="gap-4 px-gutter pt-1"
-          style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}
+          style={{ paddingBottom: getBottomPadding(insets) }}
+          {...getCoveredViewProps(!isTopmost)}
         >
           <View>
-            <Text variant="section">{title}</Text>
+            <Text ref={heading} variant="section">
+              {title}
+            </Text>
             {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           </View>
           <IsInSheetContext value>{props.children}</IsInSheetContext>

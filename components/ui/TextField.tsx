@@ -27,6 +27,7 @@ export function TextField({
       <View className={`rounded-field border-[1.5px] bg-surface ${borderClassName}`}>
         <TextInput
           aria-label={label}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           style={[{ minHeight: 51, paddingHorizontal: 16, paddingVertical: 12 }, style]}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,12 +1,16 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type ReactElement, type Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
 import { IsInSheetContext } from './Sheet';
 import { useColors } from './useColors';
+
+/** Android paints the selection in `selectionColor` as given, which would hide the text if opaque. */
+const SELECTION_ALPHA = Platform.OS === 'android' ? '55' : '';
 
 export type TextInputHandle = NativeTextInput;
 
@@ -24,7 +28,9 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
     <Input
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors['foreground-muted']}
-      selectionColor={colors.primary}
+      selectionColor={colors.primary + SELECTION_ALPHA}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       style={[
         { minHeight: 44, fontFamily: 'Outfit_400Regular', fontSize: 17, color: colors.foreground },
         style,

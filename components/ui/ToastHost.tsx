@@ -5,21 +5,27 @@ import { useStore } from 'zustand';
 
 import { expireToast, showErrorToast, TOAST_DURATION_MS, toastStore, undoToast } from '@/lib/toast';
 
+import { useIsScreenReaderEnabled } from './screenReader';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 /** Clears the tab bar and a pinned button. */
 const BOTTOM_OFFSET = 78;
+/** Reaching Undo with a screen reader takes longer than a tap. */
+const SCREEN_READER_DURATION_MS = 20_000;
 
 export function ToastHost(): ReactElement | null {
   const { toast } = useStore(toastStore);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const durationMs = useIsScreenReaderEnabled() ? SCREEN_READER_DURATION_MS : TOAST_DURATION_MS;
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(expireToast, TOAST_DURATION_MS);
+    const timer = setTimeout(expireToast, durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, durationMs]);
 
   if (!toast) return null;
   return (
@@ -27,7 +33,7 @@ export function ToastHost(): ReactElement | null {
       role="status"
       pointerEvents={toast.onUndo ? 'auto' : 'none'}
       className="absolute inset-x-gutter min-h-[52px] flex-row items-center rounded-field bg-foreground px-4"
-      style={{ bottom: Math.max(insets.bottom, 8) + BOTTOM_OFFSET }}
+      style={{ bottom: Math.max(keyboardHeight, insets.bottom, 8) + BOTTOM_OFFSET }}
     >
       <Text color="background" className="flex-1 py-3">
         {toast.message}

@@ -30,6 +30,7 @@ export * from './ScreenTitle';
 export * from './Section';
 export * from './SelectField';
 export * from './Sheet';
+export * from './SheetProvider';
 export * from './Skeleton';
 export * from './StepScreen';
 export * from './Switch';

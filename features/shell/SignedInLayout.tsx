@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Redirect, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { RefusedEditsSheet } from '@/components/RefusedEditsSheet';
+import { SheetProvider } from '@/components/ui';
 import { OpenedInviteSheet } from '@/features/family/OpenedInviteSheet';
 import { useServices, useSessionState } from '@/lib/runtime';
 import { SessionProvider, useSession } from '@/lib/session/SessionContext';
@@ -36,7 +36,7 @@ function SignedInStack(): ReactElement {
 
   if (!profile) return <FirstSyncScreen />;
   return (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={profile.isOnboarded}>
           <Stack.Screen name="(tabs)" />
@@ -48,6 +48,6 @@ function SignedInStack(): ReactElement {
       <RefusedEditsSheet />
       <OpenedInviteSheet />
       <SessionEffects />
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }
