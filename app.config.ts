@@ -80,7 +80,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withoutUnusedIosCapabilities',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {
