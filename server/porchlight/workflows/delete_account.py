@@ -24,7 +24,7 @@ from porchlight.workflows.circle_lifecycle import (
     delete_user_invites,
     transfer_ownership,
 )
-from porchlight.workflows.erase_references import delete_notices_naming, erase_private_references
+from porchlight.workflows.erase_references import delete_mentions, erase_private_references
 from porchlight.workflows.remove_member import remove_member
 
 
@@ -32,10 +32,10 @@ def delete_account(transaction: Transaction, new_owner_ids: Mapping[UUID, UUID |
     """Deletes the acting user. `new_owner_ids` maps circle ids; None deletes that circle."""
     user_id = transaction.user_id
     user = get_user(transaction, user_id)
-    email, name = user.email, user.display_name
+    email = user.email
     circle_ids = [member.scope_id for member in list_memberships(transaction, user_id)]
 
-    delete_notices_naming(transaction, circle_ids, name)
+    delete_mentions(transaction, user)
     for circle_id in circle_ids:
         _leave_circle(transaction, circle_id, new_owner_ids)
     delete_user_invites(transaction, user_id)

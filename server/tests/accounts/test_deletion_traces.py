@@ -4,7 +4,8 @@ import pytest
 
 from dev.seed.accounts import DANA, SAM, SAMPLE_ACCOUNTS
 from tests.accounts.deletion_support import delete_account, find_traces, sign_in_to_seed
-from tests.carpools.support import answer_leg
+from tests.carpools.support import Team, answer_leg, send_answer
+from tests.support.nudges import list_nudges
 
 OTHERS_TEXT_COLUMNS = {"event.title", "event.series_key", "checklist_item.text"}
 """Another user's "Lunch with Priya" is their own record, and outlives Priya's account."""
@@ -53,3 +54,35 @@ def test_a_leg_that_the_user_was_driving_reopens(server):
     reopened_leg = dana.find_row("leg", leg["id"])
     assert (reopened_leg["status"], reopened_leg["driverId"]) == ("open", None)
     assert find_traces(server, sam.id, SAM.name).keys() <= OTHERS_TEXT_COLUMNS
+
+
+def test_a_notice_that_uses_only_the_first_name_is_erased(server, dana, sam, priya):
+    sam.update_row("user", sam.id, displayName="Sam Okafor")
+    answer_leg(sam, Team(dana, sam, priya).create_leg(), "claim")
+    assert "Sam said yes" in list_nudges(dana, "claimed")[0]["body"]
+
+    delete_account(sam)
+
+    assert find_traces(server, "Sam") == {}
+
+
+def test_a_delivered_confirmation_that_names_a_rider_is_erased(server, dana, sam, priya):
+    team = Team(dana, sam, priya)
+    answer_leg(priya, team.create_leg(riderIds=[team.maya_id, sam.id]), "claim")
+    server.advance_clock(hours=7)
+    assert "Maya and Sam" in list_nudges(priya, "confirmed")[0]["body"]
+
+    delete_account(sam)
+
+    assert find_traces(server, "Sam") == {}
+
+
+def test_a_stored_refusal_that_names_the_user_is_erased(server, dana, sam, priya):
+    leg = Team(dana, sam, priya).create_leg()
+    answer_leg(sam, leg, "claim")
+    assert send_answer(priya, leg, "claim").json()["message"] == "Sam is already driving this one."
+    assert priya.try_mutation("user", "update", sam.id)["code"] == "not_found"
+
+    delete_account(sam)
+
+    assert find_traces(server, sam.id, "Sam") == {}
