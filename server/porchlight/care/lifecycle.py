@@ -8,8 +8,8 @@ from porchlight.care.models import CareShuttle, MedicationRefill
 from porchlight.care.refill_nudges import replan_refill_nudges
 from porchlight.care.refills import remove_refill
 from porchlight.care.shuttles import remove_shuttle
-from porchlight.circles.membership import exclude_person, find_member
-from porchlight.circles.models import Circle, CircleMember
+from porchlight.circles.membership import exclude_person, find_member, select_circle_ids
+from porchlight.circles.models import Circle
 from porchlight.nudges.models import TargetType
 from porchlight.nudges.planner import delete_target_nudges
 from porchlight.sync.transaction import Transaction
@@ -23,7 +23,7 @@ def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -
 
 def replan_user_nudges(transaction: Transaction, user_id: UUID) -> None:
     """Replans every refill that `user_id` can read. Carpools replan the legs of shuttles."""
-    circle_ids = select(CircleMember.scope_id).where(CircleMember.user_id == user_id)
+    circle_ids = select_circle_ids(user_id)
     statement = select(MedicationRefill).where(
         or_(MedicationRefill.scope_id == user_id, col(MedicationRefill.scope_id).in_(circle_ids))
     )

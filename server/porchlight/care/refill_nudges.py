@@ -10,7 +10,7 @@ from porchlight.accounts.models import User
 from porchlight.accounts.users import get_user
 from porchlight.care.models import MedicationRefill
 from porchlight.care.refill_wording import RefillStep, compose_request_wording, compose_step_wording
-from porchlight.circles.membership import find_responsible_user_id
+from porchlight.circles.membership import find_responsible_user_id, select_circle_ids
 from porchlight.circles.models import CircleMember
 from porchlight.nudges.models import TargetType
 from porchlight.nudges.planner import Target, plan_series, replace_nudges, send_notice
@@ -61,7 +61,7 @@ def _compose_title(transaction: Transaction, refill: MedicationRefill, recipient
     """Names the person as the recipient's own circles do, preferring the refill's circle."""
     if refill.person_id == recipient.id:
         return "Your refill"
-    circle_ids = select(CircleMember.scope_id).where(CircleMember.user_id == recipient.id)
+    circle_ids = select_circle_ids(recipient.id)
     person_name = transaction.session.exec(
         select(CircleMember.name)
         .where(CircleMember.person_id == refill.person_id)

@@ -1,4 +1,4 @@
-"""Who receives each kind of notice, and for how long it is true."""
+"""Who receives each kind of notice, and when it is valid."""
 
 from uuid import UUID
 
@@ -49,7 +49,7 @@ def get_audience_ids(
             raise ValueError(f"No transition yields a notice of kind {kind}")
 
 
-def is_notice_true(kind: NoticeKind, leg: Leg) -> bool:
+def is_notice_valid(kind: NoticeKind, leg: Leg) -> bool:
     if kind is NoticeKind.CLAIM_REFUSED:
         return True
     if leg.status is LegStatus.CANCELLED or kind is NoticeKind.CANCELLED:

@@ -27,7 +27,7 @@ class LegView:
     pickup_text: str
     driver: str | None
     is_cancelled: bool
-    has_left: bool
+    has_departed: bool
     is_own: bool
     is_declined: bool
     is_requested: bool
@@ -93,7 +93,7 @@ def _build_leg_view(
         pickup_text=leg.pickup_text,
         driver=roster.get_first_name(leg.driver_id) if leg.driver_id else None,
         is_cancelled=leg.status is LegStatus.CANCELLED,
-        has_left=leg.depart_at <= now,
+        has_departed=leg.depart_at <= now,
         is_own=leg.driver_id == guest_id,
         is_declined=leg.get_response(guest_id) is LegResponse.DECLINED,
         is_requested=leg.requested_driver_id == guest_id and leg.depart_at > now,

@@ -10,7 +10,7 @@ from porchlight.carpools.leg_storage import read_leg_state, write_leg_state
 from porchlight.carpools.models import Ride
 from porchlight.carpools.notices import Notice, deliver_notices
 from porchlight.carpools.nudge_plan import is_within_horizon, replan_leg_nudges
-from porchlight.carpools.postponed_notices import withdraw_false_notices
+from porchlight.carpools.postponed_notices import withdraw_stale_notices
 from porchlight.carpools.roster import Roster
 from porchlight.carpools.transitions import transition_leg
 from porchlight.sync.transaction import Transaction
@@ -55,7 +55,7 @@ class LegChanges:
         return None
 
     def add_notice(self, kind: NoticeKind, ride: Ride, person_ids: Iterable[UUID]) -> None:
-        """Records a notice for `person_ids`, unless the ride has left."""
+        """Records a notice for `person_ids`, unless the ride has departed."""
         leg = ride.leg
         initial = self._initial_states.get(leg.id) or read_leg_state(leg)
         former_driver_id = initial.driver_id if initial.driver_id != leg.driver_id else None
@@ -79,7 +79,7 @@ class LegChanges:
                 replan_leg_nudges(transaction, ride, self.get_roster(ride.leg.scope_id))
         if self._rides:
             legs = {leg_id: ride.leg for leg_id, ride in self._rides.items()}
-            withdraw_false_notices(transaction, legs, moved_leg_ids)
+            withdraw_stale_notices(transaction, legs, moved_leg_ids)
         deliver_notices(transaction, self._notices, self.get_roster)
 
 

@@ -57,7 +57,7 @@ def follow_events(transaction: Transaction, source_id: UUID, event_ids: set[UUID
 
 
 def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -> None:
-    """Reopens the legs of `person_id`, and hands what they organized to the circle's owner."""
+    """Reopens the legs of `person_id`, and reassigns their carpools to the circle's owner."""
     session = transaction.session
     owner_id = session.get_one(Circle, circle_id).owner_id
     rides = list_rides(session, col(Leg.scope_id) == circle_id)

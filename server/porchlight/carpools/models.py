@@ -161,7 +161,7 @@ class RideFeed(SyncedRow, table=True):
 
 
 class PostponedNotice(SQLModel, table=True):
-    """A notice that waits for the end of quiet hours, and is withdrawn if it becomes false."""
+    """A notice that waits for the end of quiet hours, and is withdrawn if it becomes stale."""
 
     __tablename__ = "postponed_ride_notice"
 
@@ -173,7 +173,7 @@ class PostponedNotice(SQLModel, table=True):
     target_id: UUID
     """The target of its nudge."""
     leg_ids: list[UUID] = define_id_list_field()
-    """The legs of which it is still true."""
+    """The legs for which it is still valid."""
     is_withdrawable: bool
     """False if it tells a driver that they lost a leg, which they must learn in any case."""
     send_at: datetime = Field(index=True)

@@ -27,7 +27,7 @@ from porchlight.carpools.series import (
     extend_series,
     get_series_key,
     is_after_end,
-    spread_series_edit,
+    propagate_series_edit,
 )
 from porchlight.carpools.service import (
     add_leg,
@@ -123,12 +123,12 @@ def update_series(transaction: Transaction, series: CarpoolSeries, edit: Edit) -
     kept_rides: list[Ride] = []
     ended_rides: list[Ride] = []
     for rides in group_by_carpool(_list_series_rides(transaction, series)):
-        has_left = rides[0].leg.depart_at <= transaction.now
-        is_ended = is_after_end(series, rides[0].carpool.start_at) and not has_left
+        has_departed = rides[0].leg.depart_at <= transaction.now
+        is_ended = is_after_end(series, rides[0].carpool.start_at) and not has_departed
         (ended_rides if is_ended else kept_rides).extend(rides)
     delete_rides(transaction, ended_rides)
     with change_legs(transaction, transaction.user_id) as changes:
-        spread_series_edit(changes, kept_rides, old_template, SeriesTemplate.from_series(series))
+        propagate_series_edit(changes, kept_rides, old_template, SeriesTemplate.from_series(series))
         extend_series(changes, series)
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from porchlight.carpools.audience import DRIVER_NEEDED_KINDS, is_notice_true
+from porchlight.carpools.audience import DRIVER_NEEDED_KINDS, is_notice_valid
 from porchlight.carpools.emails import compose_ride_email
 from porchlight.carpools.leg_state import NoticeKind
 from porchlight.carpools.models import PostponedNotice, Ride
@@ -52,11 +52,11 @@ def deliver_notices(
 
 
 def _select_notices(notices: Sequence[Notice]) -> list[Notice]:
-    """Drops duplicates, redundant notices, and those that a later change made false."""
+    """Drops duplicates, redundant notices, and those that a later change invalidated."""
     unique_notices = {
         (notice.person_id, notice.ride.leg.id, notice.kind): notice
         for notice in notices
-        if is_notice_true(notice.kind, notice.ride.leg)
+        if is_notice_valid(notice.kind, notice.ride.leg)
     }
     return [
         notice

@@ -1,4 +1,4 @@
-"""Keeps the notices that wait for the end of quiet hours true and on time."""
+"""Keeps the notices that wait for the end of quiet hours valid and on schedule."""
 
 from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, select, update
 
 from porchlight.accounts.users import get_user
-from porchlight.carpools.audience import is_notice_true
+from porchlight.carpools.audience import is_notice_valid
 from porchlight.carpools.leg_state import NoticeKind
 from porchlight.carpools.models import Leg, PostponedNotice
 from porchlight.core.email_outbox import QueuedEmail
@@ -19,20 +19,22 @@ from porchlight.sync.transaction import Transaction
 KINDS_REPLACED_BY_MOVE = {NoticeKind.MOVED, NoticeKind.CONFIRMED}
 
 
-def withdraw_false_notices(
+def withdraw_stale_notices(
     transaction: Transaction, legs: Mapping[UUID, Leg], moved_leg_ids: Collection[UUID]
 ) -> None:
-    """Withdraws each postponed notice that the changes to `legs` made false for all its legs."""
+    """Withdraws each postponed notice that the changes to `legs` invalidated for all its legs."""
 
-    def is_true(kind: NoticeKind, leg_id: UUID) -> bool:
+    def is_valid_for_leg(kind: NoticeKind, leg_id: UUID) -> bool:
         if leg_id in moved_leg_ids and kind in KINDS_REPLACED_BY_MOVE:
             return False
-        return leg_id not in legs or is_notice_true(kind, legs[leg_id])
+        return leg_id not in legs or is_notice_valid(kind, legs[leg_id])
 
     is_in_circles = col(PostponedNotice.scope_id).in_({leg.scope_id for leg in legs.values()})
     is_withdrawable = col(PostponedNotice.is_withdrawable).is_(True)
     for notice in _list_postponed(transaction, is_in_circles, is_withdrawable):
-        notice.leg_ids = [leg_id for leg_id in notice.leg_ids if is_true(notice.kind, leg_id)]
+        notice.leg_ids = [
+            leg_id for leg_id in notice.leg_ids if is_valid_for_leg(notice.kind, leg_id)
+        ]
         if not notice.leg_ids:
             _withdraw_notice(transaction, notice)
 

@@ -87,13 +87,13 @@ def _build_event(ride: Ride, roster: Roster) -> Event:
     event.add("dtstamp", leg.changed_at.astimezone(UTC))
     event.add("dtstart", leg.depart_at.astimezone(UTC))
     event.add("dtend", end_at.astimezone(UTC))
-    event.add("summary", _protect_text(f"{prefix} {describe_occasion(carpool, roster)}"))
-    event.add("description", _protect_text("\n".join(details)))
+    event.add("summary", _escape_backslash_n(f"{prefix} {describe_occasion(carpool, roster)}"))
+    event.add("description", _escape_backslash_n("\n".join(details)))
     if carpool.location:
-        event.add("location", _protect_text(carpool.location))
+        event.add("location", _escape_backslash_n(carpool.location))
     return event
 
 
-def _protect_text(text: str) -> str:
+def _escape_backslash_n(text: str) -> str:
     """icalendar writes a backslash before N as a line break, so an invisible joiner splits them."""
     return text.replace("\\N", f"\\{WORD_JOINER}N")

@@ -1,4 +1,4 @@
-"""Keeps one carpool per occurrence of a series, and spreads the series' edits to them."""
+"""Keeps one carpool per occurrence of a series, and propagates the series' edits to them."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -62,7 +62,7 @@ def extend_series(changes: LegChanges, series: CarpoolSeries) -> None:
         _add_missing_legs(changes, carpool, [], template)
 
 
-def spread_series_edit(
+def propagate_series_edit(
     changes: LegChanges, rides: Sequence[Ride], old: SeriesTemplate, new: SeriesTemplate
 ) -> None:
     """Changes upcoming dates from `old` to `new`, except for values set on a single date."""
@@ -80,7 +80,7 @@ def spread_series_edit(
         if carpool.direction is old.direction:
             carpool.direction = new.direction
         for ride in upcoming_rides:
-            _spread_leg_edit(changes, ride, old, new)
+            _propagate_leg_edit(changes, ride, old, new)
         update_legs(changes, upcoming_rides, previous_rider_ids)
         _add_missing_legs(changes, carpool, date_rides, new)
 
@@ -116,7 +116,7 @@ def _list_missing_directions(carpool: Carpool, rides: Sequence[Ride]) -> list[Le
     return [direction for direction in directions if direction not in existing_directions]
 
 
-def _spread_leg_edit(
+def _propagate_leg_edit(
     changes: LegChanges, ride: Ride, old: SeriesTemplate, new: SeriesTemplate
 ) -> None:
     leg, times = ride.leg, EventTimes.from_carpool(ride.carpool)

@@ -41,7 +41,7 @@ def add_leg(
 def update_legs(
     changes: LegChanges, rides: Sequence[Ride], previous_rider_ids: Collection[UUID]
 ) -> None:
-    """Applies an edited carpool to those of its `rides` that have not left."""
+    """Applies an edited carpool to those of its `rides` that have not departed."""
     carpool, now = rides[0].carpool, changes.transaction.now
     added_rider_ids = set(carpool.rider_ids) - set(previous_rider_ids)
     for ride in rides:

@@ -37,10 +37,10 @@ def transition_leg(state: LegState, leg_input: LegInput, now: datetime) -> Trans
     if refusal := _find_refusal(state, leg_input, now):
         return Transition(state, refusal=refusal)
     changed = _apply_input(state, leg_input, now)
-    settled = _apply_deadlines(changed.state, now)
-    if settled.state.depart_at > now:
-        return Transition(settled.state, changed.notices + settled.notices)
-    return Transition(settled.state, changed.notices if state.depart_at > now else ())
+    advanced = _apply_deadlines(changed.state, now)
+    if advanced.state.depart_at > now:
+        return Transition(advanced.state, changed.notices + advanced.notices)
+    return Transition(advanced.state, changed.notices if state.depart_at > now else ())
 
 
 def _find_refusal(state: LegState, leg_input: LegInput, now: datetime) -> Refusal | None:

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlmodel import and_, col, func, or_, select
+from sqlmodel import col, func, or_, select
 
 from porchlight.checklists.models import Checklist, ChecklistItem
 from porchlight.checklists.nudges import replan_item_nudges
-from porchlight.circles.models import Circle, CircleMember
+from porchlight.circles.membership import build_responsibility_condition
+from porchlight.circles.models import Circle
 from porchlight.nudges.schedule import MAX_SERIES_DURATION
 from porchlight.sync.transaction import Transaction
 
@@ -34,18 +35,10 @@ def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -
 
 def replan_user_nudges(transaction: Transaction, user_id: UUID) -> None:
     """Replans the open items that can still nudge `user_id`, for themselves or as a guardian."""
-    circle_ids = select(CircleMember.scope_id).where(CircleMember.user_id == user_id)
-    ward_ids = select(CircleMember.person_id).where(CircleMember.guardian_id == user_id)
     recipient_id = func.coalesce(ChecklistItem.assignee_id, Checklist.owner_id)
     series_start = func.greatest(ChecklistItem.due_at, ChecklistItem.snoozed_until)
     statement = _CHECKLISTS_WITH_ITEMS.where(
-        or_(
-            Checklist.scope_id == user_id,
-            and_(
-                col(Checklist.scope_id).in_(circle_ids),
-                or_(recipient_id == user_id, recipient_id.in_(ward_ids)),
-            ),
-        ),
+        build_responsibility_condition(Checklist, recipient_id, user_id),
         col(ChecklistItem.done).is_(False),
         series_start > transaction.now - MAX_SERIES_DURATION,
     )

@@ -3,14 +3,34 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, bindparam
+from sqlmodel import and_, col, or_, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from porchlight.circles.models import CircleMember
 from porchlight.core.errors import InvalidInputError
+from porchlight.sync.models import SyncedRow
 from porchlight.sync.transaction import Transaction
 
 MEMBERSHIP_QUERY = select(CircleMember.scope_id).where(CircleMember.user_id == bindparam("user_id"))
+
+
+def select_circle_ids(user_id: UUID) -> SelectOfScalar[UUID]:
+    return select(CircleMember.scope_id).where(CircleMember.user_id == user_id)
+
+
+def build_responsibility_condition(
+    model: type[SyncedRow], person_id: ColumnElement[UUID], user_id: UUID
+) -> ColumnElement[bool]:
+    """Matches the private rows of `user_id`, and shared rows for them or a dependent of theirs."""
+    dependent_ids = select(CircleMember.person_id).where(CircleMember.guardian_id == user_id)
+    return or_(
+        model.scope_id == user_id,
+        and_(
+            col(model.scope_id).in_(select_circle_ids(user_id)),
+            or_(person_id == user_id, person_id.in_(dependent_ids)),
+        ),
+    )
 
 
 def list_members(transaction: Transaction, circle_id: UUID) -> Sequence[CircleMember]:

@@ -53,7 +53,7 @@ def map_placeholders(template, replace, path=""):
 
 
 class Operation:
-    """A subclass provides `name`, `audience`, `ignored_fields`, `get_template` and `send`."""
+    """A row of a table. A subclass builds its template and sends the resolved request."""
 
     def list_id_fields(self):
         """Maps the path of each id, such as `values.legs.id`, to the target's id for it."""
@@ -81,7 +81,9 @@ class Operation:
                     return ids[name]
             return ids[placeholder]
 
-        status = self.send(account, map_placeholders(self.get_template(), resolve_placeholder))
+        status = self.send_request(
+            account, map_placeholders(self.get_template(), resolve_placeholder)
+        )
         return HTTPStatus(status)
 
 
@@ -98,7 +100,7 @@ class Mutation(Operation):
     def get_template(self):
         return {"rowId": self.row_id, "values": self.values}
 
-    def send(self, account, request):
+    def send_request(self, account, request):
         entity, action = self.name.split(".")
         mutation = account.build_mutation(entity, action, request["rowId"], request["values"])
         response = account.send_request("POST", "/mutations", {"mutations": [mutation]})
@@ -120,7 +122,7 @@ class Endpoint(Operation):
     def get_template(self):
         return {"path": self.path, "body": self.body, "query": self.query}
 
-    def send(self, account, request):
+    def send_request(self, account, request):
         method, route = self.name.split()
         url = route.format(**request["path"])
         response = account.send_request(method, url, request["body"], params=request["query"])

@@ -3,8 +3,6 @@ from uuid import UUID, uuid4
 import pytest
 
 from porchlight.calendars.lifecycle import return_shared_sources
-from porchlight.circles.membership import find_member
-from porchlight.workflows.remove_member import remove_member
 from tests.calendars.support import (
     FEED_URL,
     build_occurrence,
@@ -16,6 +14,7 @@ from tests.calendars.support import (
     try_upload,
     upload_events,
 )
+from tests.circles.support import remove_member
 from tests.support.account import generate_id
 
 
@@ -29,12 +28,6 @@ def shared_source_id(dana, circle_id):
 def try_create_source(account, source_type="ics", **overrides):
     values = build_source_values(account, source_type, **overrides)
     return account.try_mutation("calendarSource", "create", generate_id(), values)
-
-
-def remove_person(account, circle_id, person_id):
-    account.run_transaction(
-        lambda each: remove_member(each, find_member(each, UUID(circle_id), UUID(person_id)))
-    )
 
 
 def test_private_source_reaches_no_one_else(dana, sam, circle_id):
@@ -138,7 +131,7 @@ def test_reconnected_device_source_accepts_the_new_installation(dana):
 def test_departing_member_takes_their_source_with_them(dana, sam, circle_id):
     upload_events(sam, create_source(sam, scopeId=circle_id), [build_occurrence()])
 
-    remove_person(dana, circle_id, sam.id)
+    remove_member(dana, circle_id, sam.id)
 
     assert (list_titles(dana), list_titles(sam)) == ([], ["Practice"])
 
@@ -148,7 +141,7 @@ def test_removed_person_leaves_the_default_people_and_overrides(dana, circle_id,
     dana.update_row("calendarSource", shared_source_id, personIds=[leo_id])
     dana.update_row("event", get_only_event(dana)["id"], personIds=[leo_id])
 
-    remove_person(dana, circle_id, leo_id)
+    remove_member(dana, circle_id, leo_id)
 
     assert dana.find_row("calendarSource", shared_source_id)["personIds"] == [dana.id]
     assert get_only_event(dana)["personIds"] is None
@@ -159,7 +152,7 @@ def test_event_that_comes_back_omits_a_person_removed_meanwhile(
 ):
     dana.update_row("event", get_only_event(dana)["id"], personIds=[dana.id, sam.id])
     upload_events(dana, shared_source_id, [])
-    remove_person(dana, circle_id, sam.id)
+    remove_member(dana, circle_id, sam.id)
 
     upload_events(dana, shared_source_id, [build_occurrence()])
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.care.support import list_nudges
+from tests.support.nudges import list_nudges
 
 REFILL = "medicationRefill"
 

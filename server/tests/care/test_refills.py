@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tests.billing.support import lapse_plan, purchase_plan
-from tests.care.support import list_nudges
 from tests.circles.support import remove_member
 from tests.support.account import generate_id
+from tests.support.nudges import list_nudges
 
 REFILL = "medicationRefill"
 

@@ -1,9 +1,9 @@
 import pytest
 
 from tests.billing.support import lapse_plan, purchase_plan
-from tests.care.support import list_nudges
 from tests.circles.support import remove_member
 from tests.support.account import generate_id
+from tests.support.nudges import list_nudges
 
 SHUTTLE = "careShuttle"
 PICKUP_AT = "2027-03-11T15:00:00Z"

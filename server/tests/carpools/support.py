@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlmodel import SQLModel
 
 from tests.support.account import generate_id
+from tests.support.nudges import list_nudges
 from tests.support.server import TIME_ZONE
 
 ZONE = ZoneInfo(TIME_ZONE)
@@ -72,11 +73,6 @@ def answer_leg(account, leg, action):
 def send_answers(account, legs, action):
     seen_legs = [{"id": leg["id"], "departAt": leg["departAt"]} for leg in legs]
     return account.send_request("PATCH", "/legs", {"action": action, "legs": seen_legs})
-
-
-def list_nudges(account, kind):
-    nudges = [nudge for nudge in account.list_rows("nudge") if nudge["kind"] == kind]
-    return sorted(nudges, key=lambda nudge: nudge["fireAt"])
 
 
 def list_fire_times(account, kind):

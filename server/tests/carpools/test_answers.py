@@ -7,12 +7,12 @@ from tests.carpools.support import (
     advance_clock_to,
     answer_leg,
     list_emails,
-    list_nudges,
     parse_local_time,
     send_answer,
 )
 from tests.support.account import generate_id
 from tests.support.concurrency import run_concurrently
+from tests.support.nudges import list_nudges
 
 
 def add_members(server, team, count):

@@ -8,10 +8,10 @@ from tests.carpools.support import (
     build_season,
     list_emails,
     list_fire_times,
-    list_nudges,
     parse_local_time,
     send_answers,
 )
+from tests.support.nudges import list_nudges
 
 
 def delete_circle(team):
@@ -84,7 +84,7 @@ def test_a_request_that_waits_for_the_morning_is_not_emailed(server, team, sam):
     assert list_emails(sam, "Can you drive?") == []
 
 
-def test_a_ride_that_has_left_is_not_announced(server, team, claimed_leg, sam):
+def test_a_ride_that_has_departed_is_not_announced(server, team, claimed_leg, sam):
     advance_clock_to(server, "03-10 16:20")
 
     delete_circle(team)

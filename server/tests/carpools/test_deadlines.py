@@ -8,10 +8,10 @@ from tests.carpools.support import (
     answer_leg,
     list_emails,
     list_fire_times,
-    list_nudges,
     parse_local_time,
 )
 from tests.support.concurrency import run_concurrently
+from tests.support.nudges import list_nudges
 
 
 def test_claimed_leg_is_confirmed_a_day_ahead_and_both_parties_are_notified(
@@ -100,7 +100,7 @@ def test_catch_up_sends_the_organizer_only_the_latest_deadline(server, leg, dana
     assert subjects == ["A ride is coming up · Soccer practice, Wed, Mar 10"]
 
 
-def test_catch_up_does_not_announce_a_ride_that_has_left(server, leg, dana, sam):
+def test_catch_up_does_not_announce_a_ride_that_has_departed(server, leg, dana, sam):
     answer_leg(sam, leg, "claim")
 
     advance_clock_to(server, "03-10 16:15")

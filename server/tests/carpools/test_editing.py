@@ -9,11 +9,12 @@ from tests.carpools.support import (
     build_season,
     dump_database,
     list_emails,
-    list_nudges,
     parse_local_time,
     read_departure,
 )
+from tests.circles.support import remove_member
 from tests.support.account import generate_id
+from tests.support.nudges import list_nudges
 
 
 @pytest.fixture
@@ -24,11 +25,6 @@ def values(team):
 
 def try_creation(account, values):
     return account.try_mutation("carpool", "create", generate_id(), values)
-
-
-def remove_member(account, team, person_id):
-    response = account.send_request("DELETE", f"/circles/{team.circle_id}/members/{person_id}")
-    assert response.status_code == 204, response.text
 
 
 def test_circle_sees_the_copy_but_not_the_private_event(leg, sam):
@@ -144,7 +140,7 @@ def test_deletion_tells_the_driver(team, leg, dana, sam):
 def test_departed_driver_has_their_leg_reopened(team, leg, dana, sam):
     answer_leg(sam, leg, "claim")
 
-    remove_member(dana, team, sam.id)
+    remove_member(dana, team.circle_id, sam.id)
 
     reopened = team.reload_leg(leg)
     assert reopened["status"] == "open"
@@ -154,7 +150,7 @@ def test_departed_driver_has_their_leg_reopened(team, leg, dana, sam):
 
 def test_departed_member_is_not_a_candidate_of_later_dates(team, dana, sam):
     team.create_series(build_season(1))
-    remove_member(dana, team, sam.id)
+    remove_member(dana, team.circle_id, sam.id)
 
     team.import_feed(build_season(2))
 
@@ -164,7 +160,7 @@ def test_departed_member_is_not_a_candidate_of_later_dates(team, dana, sam):
 def test_circle_owner_takes_over_from_a_departed_organizer(team, leg, dana, sam):
     dana.send_request("PUT", f"/circles/{team.circle_id}/owner", {"ownerId": sam.id})
 
-    remove_member(dana, team, dana.id)
+    remove_member(dana, team.circle_id, dana.id)
 
     assert sam.list_rows("carpool")[0]["organizerId"] == sam.id
     assert len(list_nudges(sam, "escalated")) == 1
@@ -174,7 +170,7 @@ def test_removing_the_only_rider_cancels_the_leg(team, sam, priya):
     leg = team.create_leg(riderIds=[team.jonah_id])
     answer_leg(sam, leg, "claim")
 
-    remove_member(priya, team, team.jonah_id)
+    remove_member(priya, team.circle_id, team.jonah_id)
 
     assert team.reload_leg(leg)["status"] == "cancelled"
     assert len(list_emails(sam, "Cancelled")) == 1
@@ -189,7 +185,7 @@ def test_circle_with_a_series_can_be_deleted(team, dana):
 
 def test_series_without_riders_still_syncs_and_adds_no_dates(team, dana, priya):
     team.create_series(build_season(1), riderIds=[team.jonah_id])
-    remove_member(priya, team, team.jonah_id)
+    remove_member(priya, team.circle_id, team.jonah_id)
 
     team.import_feed(build_season(2))
 

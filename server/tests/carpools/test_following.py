@@ -6,13 +6,13 @@ from tests.carpools.support import (
     advance_clock_to,
     build_season,
     list_emails,
-    list_nudges,
     parse_local_time,
     read_departure,
     send_answers,
     shift_occurrence,
 )
 from tests.support.account import generate_id
+from tests.support.nudges import list_nudges
 
 SEASON = build_season(3)
 ALL_DAY_TIMES = {"allDay": True, "startAt": None, "endAt": None, "originalStart": None}

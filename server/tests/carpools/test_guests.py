@@ -9,8 +9,8 @@ from tests.carpools.support import (
     build_season,
     dump_database,
     list_emails,
-    list_nudges,
 )
+from tests.support.nudges import list_nudges
 
 MARKUP = '<script>alert("hi")</script> {riders} & co'
 ESCAPED_MARKUP = "&lt;script&gt;alert(&#34;hi&#34;)&lt;/script&gt; {riders} &amp; co"

@@ -5,9 +5,9 @@ from tests.carpools.support import (
     answer_leg,
     list_emails,
     list_fire_times,
-    list_nudges,
     parse_local_time,
 )
+from tests.support.nudges import list_nudges
 
 RELEASE_HEADLINE = "Driver needed again"
 

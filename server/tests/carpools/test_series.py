@@ -6,11 +6,11 @@ from tests.carpools.support import (
     answer_leg,
     build_season,
     list_emails,
-    list_nudges,
     parse_local_time,
     read_departure,
     send_answers,
 )
+from tests.support.nudges import list_nudges
 
 
 @pytest.fixture

@@ -5,7 +5,8 @@ from uuid import UUID, uuid4
 import pytest
 
 from porchlight.carpools.shuttles import ShuttleRide, create_shuttle_ride, update_shuttle_ride
-from tests.carpools.support import Guest, answer_leg, list_nudges, parse_local_time
+from tests.carpools.support import Guest, answer_leg, parse_local_time
+from tests.support.nudges import list_nudges
 
 
 @pytest.fixture

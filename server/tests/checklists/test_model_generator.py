@@ -40,7 +40,7 @@ def stall_response(handler):
     handler.server.stopped.wait()
 
 
-def trickle_response(handler):
+def stream_response_slowly(handler):
     handler.send_body(b"", content_length=100_000)
     while not handler.server.stopped.wait(0.05):
         handler.wfile.write(b" ")
@@ -61,11 +61,11 @@ def model_server():
 
 @pytest.fixture
 def draft_with_model(start_server, model_server, dana):
-    def draft(body=TRIP, **settings):
+    def request_model_draft(body=TRIP, **settings):
         defaults = {"model_server_url": model_server.url, "model_name": "family-model"}
         return request_draft(dana.connect_to(start_server(settings=defaults | settings)), body)
 
-    return draft
+    return request_model_draft
 
 
 def test_a_models_draft_is_marked_as_ai(draft_with_model):
@@ -133,7 +133,7 @@ FAILURES = {
     "truncated_json": lambda handler: handler.send_body(encode_completion('{"items": [{"te')),
     "closed_connection": lambda handler: None,
     "stall": stall_response,
-    "trickle": trickle_response,
+    "slow stream": stream_response_slowly,
     "error_status": lambda handler: handler.send_body(encode_items(), status_code=500),
     "html": lambda handler: handler.send_body(b"<html>Bad gateway</html>"),
     "binary": lambda handler: handler.send_body(bytes(range(256))),

@@ -1,9 +1,8 @@
 from datetime import datetime
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from porchlight.circles.membership import find_member
-from porchlight.workflows.remove_member import remove_member
+from tests.circles.support import remove_member
+from tests.support.nudges import list_nudges
 from tests.support.server import TIME_ZONE
 
 ZONE = ZoneInfo(TIME_ZONE)
@@ -14,10 +13,6 @@ def parse_wall_time(text):
     return datetime.fromisoformat(f"2027-03-{text}").replace(tzinfo=ZONE)
 
 
-def list_nudges(account):
-    return sorted(account.list_rows("nudge"), key=lambda nudge: nudge["attempt"])
-
-
 def list_fire_times(account):
     instants = [datetime.fromisoformat(nudge["fireAt"]) for nudge in list_nudges(account)]
     return [instant.astimezone(ZONE).strftime("%d %H:%M") for instant in instants]
@@ -26,12 +21,6 @@ def list_fire_times(account):
 def create_task(account, due="09 12:00", **values):
     defaults = {"scopeId": account.id, "title": "Sign trip form", "dueAt": parse_wall_time(due)}
     return account.create_row("task", **(defaults | values))
-
-
-def remove_person(owner, circle_id, person_id):
-    owner.run_transaction(
-        lambda each: remove_member(each, find_member(each, UUID(circle_id), UUID(person_id)))
-    )
 
 
 def test_attempts_fall_at_due_then_4_24_48_and_72_hours_later(dana):
@@ -154,7 +143,7 @@ def test_tone_changes_only_the_wording(dana):
 def test_departing_member_loses_assignments_and_nudges(dana, sam, circle_id):
     task_id = create_task(dana, scopeId=circle_id, assigneeId=sam.id)
 
-    remove_person(dana, circle_id, sam.id)
+    remove_member(dana, circle_id, sam.id)
 
     assert dana.find_row("task", task_id)["assigneeId"] is None
     assert (len(list_nudges(dana)), len(list_nudges(sam))) == (5, 0)
@@ -163,7 +152,7 @@ def test_departing_member_loses_assignments_and_nudges(dana, sam, circle_id):
 def test_departing_members_tasks_pass_to_the_circles_owner(dana, sam, circle_id):
     task_id = create_task(sam, scopeId=circle_id)
 
-    remove_person(dana, circle_id, sam.id)
+    remove_member(dana, circle_id, sam.id)
 
     assert dana.find_row("task", task_id)["ownerId"] == dana.id
     assert len(list_nudges(dana)) == 5

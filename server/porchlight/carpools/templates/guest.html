@@ -7,7 +7,7 @@
   <span class="chip green">✓ You’re driving</span>
   {% elif leg.driver %}
   <span class="chip">{{ leg.driver }} is driving</span>
-  {% elif leg.has_left %}
+  {% elif leg.has_departed %}
   <span class="chip">Already left</span>
   {% elif leg.is_declined %}
   <span class="chip">You can’t this time</span>
@@ -31,7 +31,7 @@
   {% if leg.pickup_text %}
   <p class="details muted secondary-text">Pickup: {{ leg.pickup_text }}</p>
   {% endif %}
-  {% if not leg.is_cancelled and not leg.has_left and (leg.is_own or not leg.driver) %}
+  {% if not leg.is_cancelled and not leg.has_departed and (leg.is_own or not leg.driver) %}
   <form class="actions" method="post" action="?">
     <input type="hidden" name="leg" value="{{ leg.form_value }}">
     {% if leg.is_own %}
