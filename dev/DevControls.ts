@@ -1,5 +1,11 @@
 import { create, type AxiosInstance } from 'axios';
 
+import {
+  buildDeviceConnection,
+  findDeviceCalendar,
+} from '@/features/calendars/import/deviceConnections';
+import { getInstallationId } from '@/features/calendars/import/getInstallationId';
+import { buildReconnect } from '@/features/calendars/sources/sourceEdits';
 import type { Runtime } from '@/lib/runtime';
 import type { Credentials } from '@/lib/session/openSession';
 
@@ -26,6 +32,23 @@ export class DevControls {
   async signIn(email: string): Promise<void> {
     const { data } = await this.server.post<Credentials>('/sessions', { email });
     await this.runtime.sessions.signIn(data);
+  }
+
+  /** Makes this browser the phone that reads the account's seeded device calendars. */
+  async adoptDeviceCalendars(): Promise<void> {
+    const { session } = this.runtime.sessions.store.getState();
+    if (!session || !(await session.sync.synchronize())) return;
+    const { deviceCalendar, secureStore } = this.services;
+    const installationId = await getInstallationId(secureStore);
+    for (const connection of session.sync.getRows('calendarConnection')) {
+      if (connection.url !== null) continue;
+      deviceCalendar.store.setState({ permission: 'granted' });
+      const calendars = await deviceCalendar.listCalendars();
+      const calendar = findDeviceCalendar(connection, calendars, installationId);
+      if (!calendar) continue;
+      const fields = buildDeviceConnection(calendar, installationId);
+      await session.sync.enqueue(buildReconnect(connection.id, fields));
+    }
   }
 
   async synchronize(): Promise<void> {

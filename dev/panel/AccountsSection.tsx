@@ -23,7 +23,10 @@ export function AccountsSection(): ReactElement {
             title={name}
             subtitle={description}
             selection={{ role: 'radio', isSelected: session?.userId === id }}
-            onPress={() => window.porchlightDev.signIn(email)}
+            onPress={async () => {
+              await window.porchlightDev.signIn(email);
+              await window.porchlightDev.adoptDeviceCalendars();
+            }}
           />
         ))}
       </RowGroup>
