@@ -4,7 +4,8 @@ from datetime import datetime
 from uuid import UUID
 
 from porchlight.accounts.users import get_user
-from porchlight.circles.membership import find_member
+from porchlight.circles.membership import find_member, list_memberships
+from porchlight.circles.models import CircleMember
 from porchlight.nudges.planner import PlannedNudge, plan_series
 from porchlight.nudges.wording import compose_due_wording
 from porchlight.sync.transaction import Transaction
@@ -36,6 +37,8 @@ def plan_due_nudges(
     assignee = find_member(transaction, scope_id, assignee_id) if assignee_id else None
     responsible_id = (assignee.user_id or assignee.guardian_id) if assignee else None
     recipient = get_user(transaction, responsible_id or owner_id)
+    if assignee_id and scope_id == owner_id:
+        assignee = _find_in_any_circle(transaction, owner_id, assignee_id)
     ward_label = f"For {assignee.name}" if assignee and assignee.user_id is None else None
     return plan_series(
         DUE_KIND,
@@ -43,3 +46,13 @@ def plan_due_nudges(
         recipient,
         lambda attempt: compose_due_wording(subject, recipient.tone, attempt, label, ward_label),
     )
+
+
+def _find_in_any_circle(
+    transaction: Transaction, user_id: UUID, person_id: UUID
+) -> CircleMember | None:
+    members = (
+        find_member(transaction, membership.scope_id, person_id)
+        for membership in list_memberships(transaction, user_id)
+    )
+    return next(filter(None, members), None)

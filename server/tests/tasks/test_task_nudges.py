@@ -89,6 +89,14 @@ def test_guardian_gets_a_tracked_persons_nudges(dana, sam, circle_id):
     assert list_nudges(sam)[0]["body"] == "For Maya · Good moment for this?"
 
 
+def test_private_task_names_its_tracked_assignee(dana, circle_id):
+    maya_id = dana.add_tracked_person(circle_id, "Maya")
+
+    create_task(dana, assigneeId=maya_id)
+
+    assert list_nudges(dana)[0]["body"] == "For Maya · Good moment for this?"
+
+
 def test_private_task_never_nudges_its_assignee(dana, sam, circle_id):
     create_task(dana, assigneeId=sam.id)
 
