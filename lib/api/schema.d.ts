@@ -3053,7 +3053,7 @@ export interface components {
          * SourceErrorCause
          * @enum {string}
          */
-        SourceErrorCause: "invalid_link" | "timeout" | "unreachable" | "access_denied" | "not_found" | "client_error" | "server_error" | "too_large" | "empty_body" | "html_page" | "not_a_calendar" | "truncated" | "too_many_occurrences" | "user_occurrence_limit" | "permission_revoked" | "calendar_missing" | "unknown";
+        SourceErrorCause: "invalid_link" | "timeout" | "unreachable" | "access_denied" | "not_found" | "client_error" | "server_error" | "too_large" | "body_too_large" | "empty_body" | "html_page" | "not_a_calendar" | "truncated" | "too_many_occurrences" | "user_occurrence_limit" | "permission_revoked" | "calendar_missing" | "unknown";
         /**
          * SourceIcon
          * @enum {string}

@@ -15,6 +15,7 @@ export const SOURCE_ERROR_MESSAGES: Record<SourceErrorCause, string> = {
   client_error: 'The calendar’s site turned down the request.',
   server_error: 'The calendar’s site is having trouble right now.',
   too_large: `This calendar is bigger than the limit of ${MAX_FEED_MEGABYTES} MB.`,
+  body_too_large: 'This calendar’s events add up to more than the limit of 4 MB.',
   empty_body: 'This link sent back an empty file.',
   html_page: 'This link opens a web page instead of a calendar.',
   not_a_calendar: 'This link opens a file that isn’t a calendar.',

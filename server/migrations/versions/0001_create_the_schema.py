@@ -141,6 +141,7 @@ def upgrade() -> None:
                 "client_error",
                 "server_error",
                 "too_large",
+                "body_too_large",
                 "empty_body",
                 "html_page",
                 "not_a_calendar",

@@ -46,6 +46,7 @@ class SourceErrorCause(StrEnum):
     CLIENT_ERROR = "client_error"
     SERVER_ERROR = "server_error"
     TOO_LARGE = "too_large"
+    BODY_TOO_LARGE = "body_too_large"
     EMPTY_BODY = "empty_body"
     HTML_PAGE = "html_page"
     NOT_A_CALENDAR = "not_a_calendar"
