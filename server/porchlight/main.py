@@ -1,6 +1,7 @@
 """Assembles the application. `create_production_app` is the production entry point."""
 
 import asyncio
+import gc
 import logging
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
@@ -79,7 +80,10 @@ def create_app(settings: Settings, services: Services, jobs: Sequence[Job] = JOB
         listener = asyncio.create_task(live_updates.listen_for_changes())
         revocation_job = create_revocation_job(services.identity_providers)
         scheduler = start_scheduler(context, [*jobs, revocation_job])
+        # Otherwise each full collection pauses every request to scan the imported modules.
+        gc.freeze()
         yield
+        gc.unfreeze()
         listener.cancel()
         scheduler.shutdown()
         context.engine.dispose()
