@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import { Fragment, useRef, useState, type ReactElement } from 'react';
 import {
   useFormState,
@@ -23,7 +24,8 @@ interface CareFormProps<Input extends FieldValues, Values> {
   /** Shows every step on one screen with this title, for editing. */
   singleScreenTitle?: string;
   submitLabel: string;
-  onSave(values: Values): Promise<void>;
+  /** Resolves to the screen that replaces the form, or to null to go back. */
+  onSave(values: Values): Promise<Href | null>;
 }
 
 /** The frame of the refill and shuttle forms. It leaves the screen once `onSave` has succeeded. */
@@ -48,9 +50,10 @@ export function CareForm<Input extends FieldValues, Values>({
   function submitForm(): Promise<unknown> {
     return form.handleSubmit(
       async (values) => {
-        await onSave(values);
+        const nextHref = await onSave(values);
         hasSaved.current = true;
-        goBack();
+        if (nextHref) router.replace(nextHref);
+        else goBack();
       },
       () => setStepIndex(findInvalidStepIndex()),
     )();

@@ -22,14 +22,14 @@ import { useNow } from '@/lib/runtime';
 import { useRow, useRows, useSync } from '@/lib/sync/hooks';
 
 import { listCareItems, type CareItem, type RecordType } from './listCareItems';
-import { AssigneeSheet } from './refills/AssigneeSheet';
+import { RefillAssigneeSheet } from './refills/RefillAssigneeSheet';
 import type { Refill } from './refills/refill';
 import { assignRefill } from './refills/refillActions';
 import { RefillCard } from './refills/RefillCard';
 import { ShuttleCard } from './shuttles/ShuttleCard';
 import { UpgradePanel } from './UpgradePanel';
 
-const STARTERS = {
+const EMPTY_SECTION_CARDS = {
   refill: {
     icon: 'medkit-outline',
     tint: 'pink',
@@ -74,8 +74,10 @@ export function CareScreen(): ReactElement {
   const hasRecords = patientIds.size > 0;
 
   function addRecord(type: RecordType): void {
-    if (canEdit) router.push(type === 'refill' ? '/refills/new' : '/shuttles/new');
-    else setIsUpgradeOpen(true);
+    if (!canEdit) return setIsUpgradeOpen(true);
+    const personId = shownPatient?.id;
+    if (type === 'refill') router.push({ pathname: '/refills/new', params: { personId } });
+    else router.push({ pathname: '/shuttles/new', params: { personId, circleId: circle?.id } });
   }
 
   function renderItem(item: CareItem): ReactElement {
@@ -94,7 +96,10 @@ export function CareScreen(): ReactElement {
       }
       case 'empty':
         return (
-          <ActionCard {...STARTERS[item.addedType]} onPress={() => addRecord(item.addedType)} />
+          <ActionCard
+            {...EMPTY_SECTION_CARDS[item.addedType]}
+            onPress={() => addRecord(item.addedType)}
+          />
         );
       case 'refill':
         return (
@@ -162,7 +167,7 @@ export function CareScreen(): ReactElement {
       />
       <UpgradeSheet reason="care" isOpen={isUpgradeOpen} onClose={() => setIsUpgradeOpen(false)} />
       {request && (
-        <AssigneeSheet
+        <RefillAssigneeSheet
           isOpen={request.isOpen}
           onClose={() => setRequest({ ...request, isOpen: false })}
           scopeId={request.refill.scopeId}

@@ -2,12 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, IconBadge, Notice, Text, TextButton } from '@/components/ui';
+import { Button, Card, IconBadge, Text } from '@/components/ui';
 import { PlanBenefits } from '@/features/plans/PlanBenefits';
-
-function openPlans(): void {
-  router.push('/plans');
-}
 
 /** `hasRecords` shortens the panel, and explains why the records below it are read-only. */
 export function UpgradePanel({ hasRecords }: { hasRecords: boolean }): ReactElement {
@@ -25,18 +21,7 @@ export function UpgradePanel({ hasRecords }: { hasRecords: boolean }): ReactElem
           : 'Know when a medication is running low, and who’s driving to the next appointment.'}
       </Text>
       {!hasRecords && <PlanBenefits />}
-      <Button label="See plans" onPress={openPlans} />
+      <Button label="See plans" onPress={() => router.push('/plans')} />
     </Card>
-  );
-}
-
-export function ReadOnlyNotice({ message }: { message: string }): ReactElement {
-  return (
-    <Notice
-      tint="pink"
-      icon="lock-closed-outline"
-      message={message}
-      action={<TextButton label="See plans" onPress={openPlans} />}
-    />
   );
 }

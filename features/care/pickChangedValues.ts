@@ -3,9 +3,11 @@ export function pickChangedValues<Values extends object>(
   initialValues: Values,
   values: Values,
 ): Partial<Values> {
-  const changedEntries = Object.entries(values).filter(
-    ([field, value]) =>
-      JSON.stringify(value) !== JSON.stringify(initialValues[field as keyof Values]),
-  );
-  return Object.fromEntries(changedEntries) as Partial<Values>;
+  const changes: Partial<Values> = {};
+  for (const field in values) {
+    if (JSON.stringify(values[field]) !== JSON.stringify(initialValues[field])) {
+      changes[field] = values[field];
+    }
+  }
+  return changes;
 }

@@ -5,6 +5,7 @@ import type { NudgeTarget } from '@/features/nudges/NudgeTarget';
 import { getDefaultSnoozeTime } from '@/features/nudges/snoozeChoices';
 import { isEntitled } from '@/features/plans/entitlement';
 import type { Session } from '@/lib/session/openSession';
+import { showToast } from '@/lib/toast';
 
 import { getNextStepDate, type Refill } from './refills/refill';
 import { markOrdered, markPickedUp, snoozeRefill } from './refills/refillActions';
@@ -38,8 +39,9 @@ export const refillNudgeTarget: NudgeTarget<'medicationRefill'> = {
 
   async handleAction(action, refill, { session: { sync, userId }, now, nudge }) {
     const profile = sync.getTable('user').get(userId);
-    // The refill's screen, which opens either way, explains that it is read-only.
-    if (!profile || !isEntitled(profile, now)) return;
+    if (!profile || !isEntitled(profile, now)) {
+      return showToast({ message: 'Not saved: updating a refill needs a plan.' });
+    }
     // The step that this notification was about has been completed since.
     if (getNextStepDate(refill) > new Date(nudge.fireAt)) return;
 

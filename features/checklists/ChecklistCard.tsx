@@ -18,7 +18,11 @@ interface ChecklistCardProps {
 
 export function ChecklistCard({ checklist, progress }: ChecklistCardProps): ReactElement {
   const circle = useRow('circle', checklist.scopeId);
-  const details = joinDetails(formatDateRange(checklist, useNow()), formatAudience(circle?.name));
+  const details = joinDetails(
+    formatDateRange(checklist, useNow()),
+    formatAudience(circle?.name),
+    circle && progress.assignedCount > 0 && `${progress.assignedCount} for you`,
+  );
   return (
     <Card
       accessibilityLabel={`${checklist.title}, ${details}, ${formatProgress(progress)} done`}

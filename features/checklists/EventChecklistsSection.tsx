@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ActionCard, Section, TextButton } from '@/components/ui';
+import { useSession } from '@/lib/session/SessionContext';
 import type { Row } from '@/lib/sync/entities';
 import { useRows } from '@/lib/sync/hooks';
 
@@ -10,7 +11,7 @@ import { ChecklistCard } from './ChecklistCard';
 
 export function EventChecklistsSection({ event }: { event: Row<'event'> }): ReactElement {
   const checklists = useRows('checklist').filter((checklist) => checklist.eventId === event.id);
-  const progressById = countProgress(useRows('checklistItem'));
+  const progressById = countProgress(useRows('checklistItem'), useSession().userId);
   const startChecklist = (): void => router.push(`/lists/new?eventId=${event.id}`);
 
   if (checklists.length === 0) {

@@ -32,11 +32,12 @@ function addHeading(entries: Entry[], heading: string): Entry[] {
 }
 
 function useEntries(): Entry[] {
+  const { userId } = useSession();
   const checklists = useRows('checklist');
   const items = useRows('checklistItem');
   const today = formatIsoDate(useNow());
   return useMemo(() => {
-    const progressById = countProgress(items);
+    const progressById = countProgress(items, userId);
     const entries = sortChecklists(checklists, today).map((checklist) => ({
       checklist,
       progress: progressById.get(checklist.id) ?? EMPTY_PROGRESS,
@@ -44,7 +45,7 @@ function useEntries(): Entry[] {
     const openEntries = entries.filter((entry) => !isComplete(entry.progress));
     const completeEntries = entries.filter((entry) => isComplete(entry.progress));
     return [...addHeading(openEntries, 'In progress'), ...addHeading(completeEntries, 'All done')];
-  }, [checklists, items, today]);
+  }, [checklists, items, userId, today]);
 }
 
 function renderEntry({ item: { heading, ...cardProps } }: { item: Entry }): ReactElement {
@@ -63,6 +64,8 @@ function renderEntry({ item: { heading, ...cardProps } }: { item: Entry }): Reac
 export function ListsPane({ header }: { header: ReactElement }): ReactElement {
   const session = useSession();
   const { clock } = useServices();
+  const entries = useEntries();
+  const isEmpty = entries.length === 0;
   const [isNaming, setIsNaming] = useState(false);
 
   async function createBlankChecklist(title: string): Promise<void> {
@@ -72,7 +75,7 @@ export function ListsPane({ header }: { header: ReactElement }): ReactElement {
   return (
     <>
       <ListScreen
-        data={useEntries()}
+        data={entries}
         keyExtractor={(entry) => entry.checklist.id}
         renderItem={renderEntry}
         onRefresh={() => session.sync.synchronize()}
@@ -81,19 +84,19 @@ export function ListsPane({ header }: { header: ReactElement }): ReactElement {
             {header}
             <TileGrid>
               <ActionCard
-                layout="tile"
+                layout={isEmpty ? 'tile' : 'compact'}
                 icon="sparkles-outline"
                 tint="purple"
                 title="New from event"
-                description="We draft it for you"
+                description={isEmpty ? 'We draft it for you' : undefined}
                 onPress={() => router.push('/lists/new')}
               />
               <ActionCard
-                layout="tile"
+                layout={isEmpty ? 'tile' : 'compact'}
                 icon="create-outline"
                 tint="green"
                 title="Blank list"
-                description="Type or paste items"
+                description={isEmpty ? 'Type or paste items' : undefined}
                 onPress={() => setIsNaming(true)}
               />
             </TileGrid>

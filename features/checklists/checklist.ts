@@ -10,9 +10,11 @@ export const DEFAULT_DUE_CLOCK_TIME = '09:00';
 export interface Progress {
   doneCount: number;
   itemCount: number;
+  /** The open items that are assigned to the user. */
+  assignedCount: number;
 }
 
-export const EMPTY_PROGRESS: Progress = { doneCount: 0, itemCount: 0 };
+export const EMPTY_PROGRESS: Progress = { doneCount: 0, itemCount: 0, assignedCount: 0 };
 
 export function filterItems(table: Table<'checklistItem'>, checklistId: string): ChecklistItem[] {
   return listRows(table).filter((item) => item.checklistId === checklistId);
@@ -29,12 +31,16 @@ export function listSortedItems(
 }
 
 /** Keyed by checklist id. A checklist without items has no entry. */
-export function countProgress(items: readonly ChecklistItem[]): Map<string, Progress> {
+export function countProgress(
+  items: readonly ChecklistItem[],
+  userId: string,
+): Map<string, Progress> {
   const progressById = new Map<string, Progress>();
   for (const item of items) {
     const progress = progressById.get(item.checklistId) ?? { ...EMPTY_PROGRESS };
     progress.itemCount += 1;
     if (item.done) progress.doneCount += 1;
+    else if (item.assigneeId === userId) progress.assignedCount += 1;
     progressById.set(item.checklistId, progress);
   }
   return progressById;

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, Chip, Field, FormTextField } from '@/components/ui';
+import { Button, Chip, ChoiceChips, Field, FormTextField } from '@/components/ui';
 import { getUserMessage } from '@/lib/api/errors';
 import { useServices } from '@/lib/runtime';
 import { useSync } from '@/lib/sync/hooks';
@@ -23,7 +23,7 @@ const DEFAULT_HOUSEHOLD_NAME = 'Home';
 const personSchema = z.object({ name: nameSchema });
 
 interface AddPersonFormProps {
-  /** A circle's id. The user's own id adds the person to their household, creating it if needed. */
+  /** A circle's id. With the user's own id the form asks, and defaults to their household. */
   scopeId: string;
   onAdded(personId: string): unknown;
 }
@@ -33,9 +33,16 @@ export function AddPersonForm({ scopeId, onAdded }: AddPersonFormProps): ReactEl
   const sync = useSync();
   const { clock } = useServices();
   const guardian = useOwnPerson();
-  const circle = useCircles().find((each) =>
-    scopeId === guardian.id ? each.isHousehold : each.id === scopeId,
-  );
+  const circles = useCircles();
+  const isPrivate = scopeId === guardian.id;
+  const householdId = circles.find((each) => each.isHousehold)?.id ?? null;
+  // Null stands for a new household.
+  const [selectedCircleId, setSelectedCircleId] = useState(isPrivate ? householdId : scopeId);
+  const circle = circles.find(({ id }) => id === selectedCircleId);
+  const circleOptions = [
+    ...(householdId ? [] : [{ value: null, label: `${DEFAULT_HOUSEHOLD_NAME} (new)` }]),
+    ...circles.map(({ id, name }) => ({ value: id, label: name })),
+  ];
   const scopePeople = useScopePeople(scopeId);
   const peopleElsewhere = [...usePeople().values()].filter(
     (person) => !person.hasAccount && !scopePeople.some(({ id }) => id === person.id),
@@ -76,6 +83,16 @@ export function AddPersonForm({ scopeId, onAdded }: AddPersonFormProps): ReactEl
               <Chip key={person.id} label={person.name} onPress={() => addPerson(person)} />
             ))}
           </View>
+        </Field>
+      )}
+      {isPrivate && circleOptions.length > 1 && (
+        <Field label="Add them to">
+          <ChoiceChips
+            label="Add them to"
+            options={circleOptions}
+            value={selectedCircleId}
+            onChange={setSelectedCircleId}
+          />
         </Field>
       )}
       <FormTextField

@@ -54,7 +54,11 @@ function InviteSteps({ circle, onClose }: { circle: Circle; onClose(): void }): 
             icon="happy-outline"
             tint="yellow"
             title="Add someone by name"
-            description="A child or a parent without an account takes no seat."
+            description={
+              circle.isHousehold
+                ? 'A child or a parent without an account takes no seat.'
+                : 'For a child or a parent without an account.'
+            }
             onPress={() => setStep({ name: 'trackedPerson' })}
           />
         </>

@@ -38,7 +38,7 @@ export function NewCircleFields({ form }: { form: NewCircleForm }): ReactElement
             <OptionCard
               icon="people-outline"
               title="Another group"
-              description="A carpool, a team, or relatives caring for someone"
+              description="A carpool, a team or relatives. They don’t share your plan"
               isSelected={!isHousehold}
               onPress={() => setIsHousehold(false)}
             />

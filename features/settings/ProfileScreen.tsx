@@ -12,12 +12,11 @@ import {
   ScreenTitle,
   Text,
 } from '@/components/ui';
+import { nameSchema } from '@/features/people/nameSchema';
 import { goBack } from '@/lib/navigation';
 import { buildUpdate } from '@/lib/sync/edits';
 import { useProfile, useSync } from '@/lib/sync/hooks';
 import { useAsyncPress } from '@/lib/useAsyncPress';
-
-import { nameSchema } from './displayName';
 
 const profileSchema = z.object({ displayName: nameSchema });
 

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Avatar, IconBadge, ListRow, RowGroup, Screen, ScreenTitle, Text } from '@/components/ui';
-import { usePeople } from '@/features/people/usePeople';
+import { useOwnPerson } from '@/features/people/useOwnPerson';
+import { getCurrentPlan, getPlanName } from '@/features/plans/currentPlan';
 import { useNow } from '@/lib/runtime';
 import { useProfile, useRows } from '@/lib/sync/hooks';
 import { formatCount, joinDetails } from '@/utils/text';
@@ -16,7 +17,8 @@ import { formatTimeZone } from './timeZone/timeZoneOptions';
 export function SettingsScreen(): ReactElement {
   const profile = useProfile();
   const now = useNow();
-  const color = usePeople().get(profile.id)?.color ?? 'green';
+  const { color } = useOwnPerson();
+  const plan = getCurrentPlan(profile, useRows('subscription'), now);
   const sourceCount = useRows('calendarSource').length;
   const [openSheet, setOpenSheet] = useState<'signOut' | 'signOutEverywhere' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -45,7 +47,7 @@ export function SettingsScreen(): ReactElement {
         />
         <ListRow
           title="Plans"
-          subtitle="Your plan, assists and seats"
+          subtitle={`You’re on ${getPlanName(plan)}`}
           leading={<IconBadge icon="sparkles-outline" tint="purple" />}
           hasChevron
           onPress={() => router.push('/plans')}

@@ -1,25 +1,6 @@
-import { z } from 'zod';
+import { MAX_NAME_LENGTH } from '@/features/people/nameSchema';
 
-const MAX_NAME_LENGTH = 40;
-
-/** Allows an empty name. The length is in code points, as the server counts it. */
-export const optionalNameSchema = z
-  .string()
-  .transform((text) =>
-    text
-      .replace(/[\s\p{Cc}]+/gu, ' ')
-      .normalize('NFC')
-      .trim(),
-  )
-  .refine(
-    (name) => [...name].length <= MAX_NAME_LENGTH,
-    `A name can be up to ${MAX_NAME_LENGTH} characters.`,
-  );
-
-export const nameSchema = optionalNameSchema.refine(
-  (name) => name !== '',
-  'Enter the name that your circles will see.',
-);
+export { optionalNameSchema } from '@/features/people/nameSchema';
 
 /** Returns "Dana" for dana.lee84@example.com. */
 export function suggestName(email: string): string {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Button, ButtonRow, Card, IconBadge, Text } from '@/components/ui';
-import type { People } from '@/features/people/people';
+import { getPersonLabel, type People } from '@/features/people/people';
 import { useServices } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 import { joinDetails } from '@/utils/text';
@@ -27,6 +27,7 @@ export function RefillCard(props: RefillCardProps): ReactElement {
   const { sync, userId } = useSession();
   const { clock } = useServices();
   const status = getRefillStatus(refill, now);
+  const patient = people.get(refill.personId);
   const assignee = refill.assigneeId ? people.get(refill.assigneeId) : undefined;
 
   return (
@@ -41,7 +42,7 @@ export function RefillCard(props: RefillCardProps): ReactElement {
           <Text variant="strong">{refill.name}</Text>
           <Text variant="secondary" numberOfLines={2}>
             {joinDetails(
-              showsPerson && people.get(refill.personId)?.name,
+              showsPerson && patient && getPersonLabel(patient),
               formatDaysLeft(refill, now),
               refill.pharmacyNote,
             )}
@@ -59,14 +60,12 @@ export function RefillCard(props: RefillCardProps): ReactElement {
         <ButtonRow>
           {status === 'due' && (
             <Button
-              className="grow"
               label="Ordered"
               accessibilityLabel={`Ordered ${refill.name}`}
               onPress={() => markOrdered(sync, refill, clock.getNow())}
             />
           )}
           <Button
-            className="grow"
             variant={status === 'due' ? 'secondary' : 'primary'}
             label="Picked up"
             accessibilityLabel={`Picked up ${refill.name}`}
@@ -74,7 +73,6 @@ export function RefillCard(props: RefillCardProps): ReactElement {
           />
           {refill.scopeId !== userId && !assignee && (
             <Button
-              className="grow"
               variant="secondary"
               label="Ask someone"
               accessibilityLabel={`Ask someone about ${refill.name}`}

@@ -7,11 +7,12 @@ import { getPersonLabel } from '@/features/people/people';
 import { SharingField } from '@/features/people/SharingField';
 import { usePeople } from '@/features/people/usePeople';
 import { useNow } from '@/lib/runtime';
-import { useSession } from '@/lib/session/SessionContext';
+import { useRow, useRows } from '@/lib/sync/hooks';
 import { formatIsoDate } from '@/utils/formatDate';
 
 import { PersonField } from '../PersonField';
-import { AssigneeSheet } from './AssigneeSheet';
+import { findMissingTrackedPerson } from './findMissingTrackedPerson';
+import { RefillAssigneeSheet } from './RefillAssigneeSheet';
 import { describeSupply } from './refillLabels';
 import { supplySchema, type RefillInput, type RefillValues } from './refillSchema';
 
@@ -43,7 +44,7 @@ export function MedicationFields({ control }: FieldsProps): ReactElement {
         control={control}
         name="pharmacyNote"
         label="Pharmacy note"
-        placeholder="Optional: where, Rx number, phone"
+        placeholder="Optional: name, Rx number"
         returnKeyType="done"
       />
     </>
@@ -95,10 +96,13 @@ export function SharingFields({
   control,
   canMove,
 }: FieldsProps & { canMove: boolean }): ReactElement {
-  const { userId } = useSession();
   const scope = useController({ control, name: 'scopeId' });
   const { field: assigneeField } = useController({ control, name: 'assigneeId' });
   const assignee = usePeople().get(assigneeField.value ?? '');
+  const circle = useRow('circle', scope.field.value);
+  const members = useRows('circleMember');
+  const personId = useWatch({ control, name: 'personId' });
+  const missingPerson = circle && findMissingTrackedPerson(members, circle.id, personId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function changeScope(scopeId: string): void {
@@ -115,7 +119,14 @@ export function SharingFields({
           error={scope.fieldState.error?.message}
         />
       )}
-      {scope.field.value !== userId && (
+      {missingPerson && (
+        <Notice
+          tint="blue"
+          icon="person-add-outline"
+          message={`This also adds ${missingPerson.name} to ${circle.name}.`}
+        />
+      )}
+      {circle && (
         <SelectField
           label="Who looks after it"
           placeholder="No one in particular"
@@ -123,7 +134,7 @@ export function SharingFields({
           onPress={() => setIsSheetOpen(true)}
         />
       )}
-      <AssigneeSheet
+      <RefillAssigneeSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         scopeId={scope.field.value}

@@ -4,9 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { MissingScreen } from '@/components/ui';
+import { buildTrackedPersonCreation } from '@/features/people/circleEdits';
 import { useNow } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
-import { buildCreate, buildUpdate } from '@/lib/sync/edits';
+import { buildCreate, buildUpdate, type Edit } from '@/lib/sync/edits';
 import { useRow, useRows } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast';
 import { formatIsoDate } from '@/utils/formatDate';
@@ -15,6 +16,7 @@ import { generateId } from '@/utils/generateId';
 import { CareForm } from '../CareForm';
 import { EntitlementGate } from '../EntitlementGate';
 import { pickChangedValues } from '../pickChangedValues';
+import { findMissingTrackedPerson } from './findMissingTrackedPerson';
 import type { Refill } from './refill';
 import { MedicationFields, SharingFields, SupplyFields } from './RefillFields';
 import { createRefillSchema, type RefillValues } from './refillSchema';
@@ -43,10 +45,11 @@ export function EditRefillScreen(): ReactElement {
 function RefillForm({ refill }: { refill?: Refill }): ReactElement {
   const { sync, userId } = useSession();
   const now = useNow();
+  const params = useLocalSearchParams<{ personId?: string }>();
   const members = useRows('circleMember');
   const [initialValues] = useState<RefillValues>({
     name: refill?.name ?? '',
-    personId: refill?.personId ?? '',
+    personId: refill?.personId ?? params.personId ?? '',
     pharmacyNote: refill?.pharmacyNote ?? '',
     lastFilledAt: refill?.lastFilledAt ?? formatIsoDate(now),
     supplyDays: refill?.supplyDays ?? DEFAULT_SUPPLY_DAYS,
@@ -64,21 +67,30 @@ function RefillForm({ refill }: { refill?: Refill }): ReactElement {
     },
   });
 
-  async function saveRefill(values: RefillValues): Promise<void> {
-    if (refill) {
-      const changes = pickChangedValues(initialValues, values);
-      // A new fill date completes the order that was open.
-      const completion =
-        changes.lastFilledAt && changes.lastFilledAt > refill.lastFilledAt
-          ? { orderedAt: null, snoozedUntil: null }
-          : {};
-      return sync.enqueue(
-        buildUpdate('medicationRefill', refill.id, { ...changes, ...completion }),
-      );
+  function buildMemberEdits({ scopeId, personId }: RefillValues): Edit[] {
+    const member = scopeId !== userId && findMissingTrackedPerson(members, scopeId, personId);
+    if (!member) return [];
+    return [buildTrackedPersonCreation(scopeId, { ...member, id: personId }, userId, now)];
+  }
+
+  function buildRefillEdit(values: RefillValues): Edit {
+    if (!refill) {
+      const serverFields = { ownerId: userId, orderedAt: null, snoozedUntil: null };
+      return buildCreate('medicationRefill', generateId(), values, serverFields);
     }
-    const serverFields = { ownerId: userId, orderedAt: null, snoozedUntil: null };
-    await sync.enqueue(buildCreate('medicationRefill', generateId(), values, serverFields));
-    showToast({ message: `${values.name} is in Care.` });
+    const changes = pickChangedValues(initialValues, values);
+    // A new fill date completes the order that was open.
+    const completion =
+      changes.lastFilledAt && changes.lastFilledAt > refill.lastFilledAt
+        ? { orderedAt: null, snoozedUntil: null }
+        : {};
+    return buildUpdate('medicationRefill', refill.id, { ...changes, ...completion });
+  }
+
+  async function saveRefill(values: RefillValues): Promise<null> {
+    await sync.enqueue(...buildMemberEdits(values), buildRefillEdit(values));
+    if (!refill) showToast({ message: 'Added to Care.' });
+    return null;
   }
 
   return (
@@ -101,7 +113,7 @@ function RefillForm({ refill }: { refill?: Refill }): ReactElement {
         },
         {
           title: 'Who’s helping?',
-          subtitle: 'Share it, and someone else can pick it up.',
+          subtitle: 'Share it, and others can help.',
           fieldNames: ['scopeId', 'assigneeId'],
           content: (
             <SharingFields control={form.control} canMove={!refill || refill.ownerId === userId} />

@@ -1,15 +1,13 @@
 import { parseISO } from 'date-fns';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { OfflineBanner } from '@/components/OfflineBanner';
 import {
   ActionSheet,
-  Button,
-  ButtonRow,
   Card,
   IconBadge,
-  IconButton,
   ListRow,
   MissingScreen,
   RowGroup,
@@ -27,17 +25,12 @@ import { useRow, useSync } from '@/lib/sync/hooks';
 import { formatDayAndTime, formatMonthDay } from '@/utils/formatDate';
 import { formatCount, joinDetails } from '@/utils/text';
 
-import { ReadOnlyNotice } from '../UpgradePanel';
-import { AssigneeSheet } from './AssigneeSheet';
+import { ReadOnlyNotice } from '../ReadOnlyNotice';
+import { RecordToolbar } from '../RecordToolbar';
+import { RefillAssigneeSheet } from './RefillAssigneeSheet';
 import { getNextStepDate, getRefillDate, isSnoozed, type Refill } from './refill';
-import {
-  assignRefill,
-  clearOrder,
-  deleteRefill,
-  markOrdered,
-  markPickedUp,
-  snoozeRefill,
-} from './refillActions';
+import { assignRefill, clearOrder, deleteRefill, snoozeRefill } from './refillActions';
+import { MessageOwnerButton, RefillStepButtons } from './RefillFooter';
 import { formatDaysLeft } from './refillLabels';
 import { RefillBadge, SupplyBar } from './SupplySummary';
 
@@ -60,41 +53,28 @@ function RefillDetails({ refill }: { refill: Refill }): ReactElement {
   const responsiblePerson = people.get(refill.assigneeId ?? refill.ownerId);
   const isOrdered = refill.orderedAt !== null;
 
-  const topBar = (
-    <>
-      <IconButton
-        icon="create-outline"
-        label="Edit"
-        onPress={() => router.push(`/refills/${refill.id}/edit`)}
-      />
-      <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setOpenSheet('actions')} />
-    </>
-  );
-  const footer = (
-    <ButtonRow>
-      {!isOrdered && (
-        <Button
-          size="large"
-          variant="secondary"
-          label="Ordered"
-          onPress={() => markOrdered(sync, refill, clock.getNow())}
-        />
-      )}
-      <Button
-        size="large"
-        label="Picked up"
-        onPress={() => markPickedUp(sync, refill, clock.getNow())}
-      />
-    </ButtonRow>
+  function renderFooter(): ReactElement | null {
+    if (canEdit) return <RefillStepButtons refill={refill} />;
+    const owner = people.get(refill.ownerId);
+    if (!responsiblePerson?.isMe || !owner || owner.isMe || !person) return null;
+    return <MessageOwnerButton owner={owner} patient={person} />;
+  }
+
+  const toolbar = (
+    <RecordToolbar
+      editHref={`/refills/${refill.id}/edit`}
+      onOpenMenu={() => setOpenSheet('actions')}
+    />
   );
 
   return (
-    <Screen topBar={canEdit && topBar} footer={canEdit && footer}>
+    <Screen topBar={canEdit && toolbar} footer={renderFooter()}>
       <ScreenTitle
         label={person ? `Refill for ${person.isMe ? 'you' : person.name}` : 'Refill'}
         title={refill.name}
         subtitle={circle ? `Shared with ${circle.name}` : 'Only you can see this'}
       />
+      <OfflineBanner />
       {!canEdit && <ReadOnlyNotice message="Read-only without a plan. Reminders continue." />}
       <Card>
         <View className="flex-row items-center justify-between gap-3">
@@ -157,7 +137,7 @@ function RefillDetails({ refill }: { refill: Refill }): ReactElement {
           },
         ]}
       />
-      <AssigneeSheet
+      <RefillAssigneeSheet
         isOpen={openSheet === 'assignee'}
         onClose={closeSheet}
         scopeId={refill.scopeId}

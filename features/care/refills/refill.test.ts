@@ -67,9 +67,9 @@ describe('needsDecision', () => {
   });
 });
 
-it('escalates an assigned refill to its owner when the supply ends', () => {
+it('escalates an assigned refill to its owner two days before the supply ends', () => {
   const refill = buildRefill({ assigneeId: 'sam' });
 
-  expect(isEscalatedTo(refill, refill.ownerId, new Date('2027-03-18T23:59'))).toBe(false);
-  expect(isEscalatedTo(refill, refill.ownerId, new Date('2027-03-19T00:00'))).toBe(true);
+  expect(isEscalatedTo(refill, refill.ownerId, new Date('2027-03-16T23:59'))).toBe(false);
+  expect(isEscalatedTo(refill, refill.ownerId, new Date('2027-03-17T00:00'))).toBe(true);
 });

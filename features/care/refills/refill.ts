@@ -9,6 +9,7 @@ export type Supply = Pick<Refill, 'lastFilledAt' | 'supplyDays' | 'leadDays'>;
 export type RefillStatus = 'stocked' | 'soon' | 'due' | 'ordered';
 
 const SOON_DAY_COUNT = 7;
+const ESCALATION_DAY_COUNT = 2;
 const READ_ONLY_INBOX_DAY_COUNT = 3;
 
 export function getRefillDate({ lastFilledAt, supplyDays, leadDays }: Supply): Date {
@@ -47,9 +48,9 @@ export function needsDecision(refill: Refill, now: Date, canEdit: boolean): bool
   return differenceInCalendarDays(now, getSupplyEndDate(refill)) <= READ_ONLY_INBOX_DAY_COUNT;
 }
 
-/** The owner is asked too once the supply has ended: the assignee may have no plan to act with. */
+/** The owner is asked too when the supply is nearly gone: the assignee may have no plan to act with. */
 export function isEscalatedTo(refill: Refill, userId: string, now: Date): boolean {
-  return refill.ownerId === userId && getDaysLeft(refill, now) === 0;
+  return refill.ownerId === userId && getDaysLeft(refill, now) <= ESCALATION_DAY_COUNT;
 }
 
 /** Sorts by the refill date, soonest first. */

@@ -1,8 +1,9 @@
+import { formatMomentInSentence } from '@/features/tasks/formatTask';
 import { buildDelete, buildUpdate } from '@/lib/sync/edits';
 import type { MutationValues } from '@/lib/sync/entities';
 import type { SyncEngine } from '@/lib/sync/SyncEngine';
 import { enqueueWithUndo, showToast } from '@/lib/toast';
-import { formatDayAndTime, formatIsoDate, formatMonthDay } from '@/utils/formatDate';
+import { formatIsoDate, formatMonthDay } from '@/utils/formatDate';
 
 import { getRefillDate, type Refill } from './refill';
 
@@ -15,8 +16,9 @@ async function updateWithUndo(
   changes: RefillChanges,
   message: string,
 ): Promise<void> {
-  const fields = Object.keys(changes) as (keyof RefillChanges)[];
-  const previousValues = Object.fromEntries(fields.map((field) => [field, refill[field]]));
+  const previousValues = Object.fromEntries(
+    Object.entries(refill).filter(([field]) => field in changes),
+  );
   await sync.enqueue(buildUpdate('medicationRefill', refill.id, changes));
   showToast({
     message,
@@ -46,7 +48,12 @@ export function snoozeRefill(
   now: Date,
 ): Promise<void> {
   const changes = { snoozedUntil: until.toISOString() };
-  return updateWithUndo(sync, refill, changes, `Snoozed · ${formatDayAndTime(until, now)}`);
+  return updateWithUndo(
+    sync,
+    refill,
+    changes,
+    `Snoozed until ${formatMomentInSentence(until, now)}.`,
+  );
 }
 
 export function assignRefill(

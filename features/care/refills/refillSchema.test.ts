@@ -21,6 +21,10 @@ it.each([' 30 ', '030', '３０'])('reads %j as 30 days', (supplyDays) => {
   expect(parseInput({ supplyDays }).data?.supplyDays).toBe(30);
 });
 
+it('accepts a tracked person from another circle', () => {
+  expect(parseInput({ scopeId: 'another-circle' }).success).toBe(true);
+});
+
 it.each([
   [{ name: '  ' }, 'name'],
   [{ personId: '', scopeId: USER_ID }, 'personId'],
@@ -29,7 +33,7 @@ it.each([
   [{ supplyDays: '366' }, 'supplyDays'],
   [{ leadDays: '30' }, 'leadDays'],
   [{ lastFilledAt: '2027-03-10' }, 'lastFilledAt'],
-  [{ scopeId: 'another-circle' }, 'scopeId'],
+  [{ personId: 'non-member' }, 'scopeId'],
 ])('refuses %j at %s only', (overrides, field) => {
   expect(parseInput(overrides).error?.issues.map(({ path }) => path[0])).toEqual([field]);
 });

@@ -52,9 +52,13 @@ export function createRefillSchema({
   members,
   now,
 }: RefillContext): z.ZodType<RefillValues, RefillInput> {
+  // Saving adds a tracked person to the circle. An account holder has to be invited.
   const canNamePerson = ({ scopeId, personId }: RefillValues): boolean =>
     scopeId === userId ||
-    members.some((member) => member.scopeId === scopeId && member.personId === personId);
+    members.some(
+      (member) =>
+        member.personId === personId && (member.scopeId === scopeId || member.kind === 'tracked'),
+    );
   return refillSchema
     .refine(({ lastFilledAt }) => lastFilledAt <= formatIsoDate(now), {
       path: ['lastFilledAt'],
@@ -62,6 +66,6 @@ export function createRefillSchema({
     })
     .refine(canNamePerson, {
       path: ['scopeId'],
-      error: 'The person it’s for isn’t in this circle. Choose one that they’re in.',
+      error: 'The person it’s for isn’t in this circle. Invite them, or choose another.',
     });
 }

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -5,14 +6,13 @@ import { Pressable, View } from 'react-native';
 import { Avatar, Card, Divider, Text } from '@/components/ui';
 import { LegActions } from '@/features/carpools/legs/LegActions';
 import { LegStatusBadge } from '@/features/carpools/legs/LegStatusBadge';
-import { getCarpoolHref, isDriverNeeded, isUpcoming, type Ride } from '@/features/carpools/rides';
-import { describeAnswers } from '@/features/carpools/wording';
-import type { People } from '@/features/people/people';
+import { getCarpoolHref, isDriverNeeded, type Ride } from '@/features/carpools/rides';
+import { getPersonLabel, type People } from '@/features/people/people';
 import { useSession } from '@/lib/session/SessionContext';
 import { formatDate, formatLongDate, formatTime } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/text';
 
-const WEEK_MS = 7 * 24 * 60 * 60_000;
+import { describeDriver } from './describeDriver';
 
 interface ShuttleCardProps {
   ride: Ride;
@@ -25,17 +25,8 @@ export function ShuttleCard({ ride, people, now, showsPerson }: ShuttleCardProps
   const { userId } = useSession();
   const { carpool, leg } = ride;
   const driver = people.get(leg.driverId ?? '');
+  const patient = people.get(carpool.riderIds[0] ?? '');
   const pickupAt = new Date(ride.departTime);
-
-  function describeDriver(): string {
-    if (leg.status === 'cancelled') return 'No ride needed';
-    if (!driver) {
-      if (!isUpcoming(ride, now)) return 'No driver';
-      return describeAnswers(ride, people, userId) ?? 'No driver yet';
-    }
-    if (leg.status === 'done') return `${driver.isMe ? 'You' : driver.name} drove`;
-    return driver.isMe ? 'You’re driving' : `${driver.name} is driving`;
-  }
 
   return (
     <Card>
@@ -50,7 +41,7 @@ export function ShuttleCard({ ride, people, now, showsPerson }: ShuttleCardProps
             <Text variant="strong">{carpool.title}</Text>
             <Text variant="secondary" numberOfLines={2}>
               {joinDetails(
-                showsPerson && people.get(carpool.riderIds[0] ?? '')?.name,
+                showsPerson && patient && getPersonLabel(patient),
                 `Pick up ${formatTime(pickupAt)}`,
                 leg.pickupText,
               )}
@@ -61,7 +52,7 @@ export function ShuttleCard({ ride, people, now, showsPerson }: ShuttleCardProps
         <View className="min-h-9 flex-row items-center gap-3">
           {driver && <Avatar name={driver.name} color={driver.color} />}
           <Text variant={driver ? 'rowTitle' : 'secondary'} className="flex-1">
-            {describeDriver()}
+            {describeDriver(ride, people, userId, now)}
           </Text>
           <LegStatusBadge ride={ride} />
         </View>
@@ -73,7 +64,8 @@ export function ShuttleCard({ ride, people, now, showsPerson }: ShuttleCardProps
 
 /** Shows the weekday within the coming week, and the month otherwise. */
 function DateTile({ date, now }: { date: Date; now: Date }): ReactElement {
-  const isThisWeek = date > now && date.getTime() - now.getTime() < WEEK_MS;
+  const dayCount = differenceInCalendarDays(date, now);
+  const isThisWeek = dayCount >= 0 && dayCount < 7;
   return (
     <View
       role="img"

@@ -7,24 +7,15 @@ import { formatPeople } from '@/features/people/circles';
 import { PersonPickerSheet } from '@/features/people/PersonPickerSheet';
 import { SharingField } from '@/features/people/SharingField';
 import { useCirclePeople } from '@/features/people/useCircles';
-import type { Row } from '@/lib/sync/entities';
 import { useSync } from '@/lib/sync/hooks';
 
 import { PersonField } from '../PersonField';
+import { getCircleValues } from './getCircleValues';
 import type { ShuttleValues } from './shuttleSchema';
 
 interface FieldsProps {
   form: UseFormReturn<ShuttleValues, unknown, ShuttleValues>;
   isNew: boolean;
-}
-
-export function listAccountHolderIds(
-  members: readonly Row<'circleMember'>[],
-  circleId: string,
-): string[] {
-  return members
-    .filter(({ scopeId, kind }) => scopeId === circleId && kind === 'account')
-    .map(({ personId }) => personId);
 }
 
 export function AppointmentFields({ form, isNew }: FieldsProps): ReactElement {
@@ -37,8 +28,9 @@ export function AppointmentFields({ form, isNew }: FieldsProps): ReactElement {
   function changeCircle(circleId: string): void {
     if (circleId === scope.field.value) return;
     scope.field.onChange(circleId);
-    setValue('patientId', '');
-    setValue('candidateIds', listAccountHolderIds(sync.getRows('circleMember'), circleId));
+    const values = getCircleValues(sync.getRows('circleMember'), circleId, patient.field.value);
+    setValue('patientId', values.patientId);
+    setValue('candidateIds', values.candidateIds);
   }
 
   function changePatient(patientId: string): void {
@@ -71,7 +63,7 @@ export function AppointmentFields({ form, isNew }: FieldsProps): ReactElement {
       />
       {isNew && (
         <SharingField
-          label="Circle"
+          label="Who helps"
           canBePrivate={false}
           scopeId={scope.field.value || null}
           onChange={changeCircle}
@@ -92,6 +84,7 @@ export function AppointmentFields({ form, isNew }: FieldsProps): ReactElement {
 
 export function RideFields({ form: { control }, isNew }: FieldsProps): ReactElement {
   const scopeId = useWatch({ control, name: 'scopeId' });
+  const patientId = useWatch({ control, name: 'patientId' });
   const pickup = useController({ control, name: 'pickupAt' });
   const { field: isDriving } = useController({ control, name: 'isDriving' });
   const candidates = useController({ control, name: 'candidateIds' });
@@ -114,6 +107,7 @@ export function RideFields({ form: { control }, isNew }: FieldsProps): ReactElem
         name="pickupText"
         label="Pickup place"
         placeholder="Optional: front door, lobby"
+        hint="Drivers see this. Add where to, if they won’t know."
         returnKeyType="done"
       />
       {isNew && (
@@ -146,7 +140,9 @@ export function RideFields({ form: { control }, isNew }: FieldsProps): ReactElem
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title="Who could drive?"
+        subtitle="Add a neighbor or a friend, and they can answer from a link."
         mode="multiple"
+        isEligible={({ id }) => id !== patientId}
         scopeId={scopeId}
         selectedIds={candidates.field.value}
         onChange={candidates.field.onChange}

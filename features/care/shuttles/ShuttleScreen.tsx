@@ -1,11 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { OfflineBanner } from '@/components/OfflineBanner';
 import {
   ActionSheet,
+  Button,
   ConfirmSheet,
-  IconButton,
   MissingScreen,
+  Notice,
   Screen,
   ScreenTitle,
 } from '@/components/ui';
@@ -22,7 +24,8 @@ import { enqueueWithUndo } from '@/lib/toast';
 import { formatLongDate, formatTime } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/text';
 
-import { ReadOnlyNotice } from '../UpgradePanel';
+import { ReadOnlyNotice } from '../ReadOnlyNotice';
+import { RecordToolbar } from '../RecordToolbar';
 import { buildShuttleDelete, buildShuttleUpdate, type Shuttle } from './shuttleEdits';
 
 export function ShuttleScreen(): ReactElement {
@@ -41,7 +44,7 @@ function ShuttleDetails({ shuttle, ride }: { shuttle: Shuttle; ride: Ride }): Re
   const [openSheet, setOpenSheet] = useState<'actions' | 'cancel' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const appointmentAt = new Date(shuttle.appointmentAt);
-  const isAhead = ride.departTime > now.getTime();
+  const isUpcoming = ride.departTime > now.getTime();
 
   function setCancelled(isCancelled: boolean): Promise<void> {
     return sync.enqueue(buildShuttleUpdate(shuttle, { isCancelled }));
@@ -52,26 +55,33 @@ function ShuttleDetails({ shuttle, ride }: { shuttle: Shuttle; ride: Ride }): Re
     goBack();
   }
 
-  const topBar = (
-    <>
-      <IconButton
-        icon="create-outline"
-        label="Edit"
-        onPress={() => router.push(`/shuttles/${shuttle.id}/edit`)}
-      />
-      <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setOpenSheet('actions')} />
-    </>
+  const toolbar = (
+    <RecordToolbar
+      editHref={`/shuttles/${shuttle.id}/edit`}
+      onOpenMenu={() => setOpenSheet('actions')}
+    />
+  );
+  const restoreButton = canEdit && isUpcoming && shuttle.isCancelled && (
+    <Button size="large" label="Bring it back" onPress={() => setCancelled(false)} />
   );
 
   return (
-    <Screen topBar={canEdit && topBar}>
+    <Screen topBar={canEdit && toolbar} footer={restoreButton}>
       <ScreenTitle
         label={patient ? `Shuttle for ${patient.isMe ? 'you' : patient.name}` : 'Shuttle'}
         title={shuttle.title}
         subtitle={joinDetails(formatLongDate(appointmentAt), formatTime(appointmentAt))}
       />
+      <OfflineBanner />
       {!canEdit && <ReadOnlyNotice message="You can answer this ride. Changing it needs a plan." />}
       <LegCard ride={ride} />
+      {shuttle.isCancelled && (
+        <Notice
+          tint="yellow"
+          icon="close-circle-outline"
+          message="This ride is called off, so nobody is asked or reminded."
+        />
+      )}
       <GuestDriversSection carpool={ride.carpool} />
 
       <ActionSheet
@@ -79,17 +89,11 @@ function ShuttleDetails({ shuttle, ride }: { shuttle: Shuttle; ride: Ride }): Re
         onClose={closeSheet}
         title={shuttle.title}
         actions={[
-          isAhead &&
+          isUpcoming &&
             !shuttle.isCancelled && {
               icon: 'close-circle-outline',
               label: 'Cancel the ride',
               onPress: () => setOpenSheet('cancel'),
-            },
-          isAhead &&
-            shuttle.isCancelled && {
-              icon: 'arrow-undo-outline',
-              label: 'Bring it back',
-              onPress: () => setCancelled(false),
             },
           { icon: 'trash-outline', label: 'Delete', isDestructive: true, onPress: deleteShuttle },
         ]}

@@ -23,7 +23,7 @@ export function createShuttleSchema(
   now: Date,
   saved?: Pick<ShuttleValues, 'appointmentAt' | 'pickupAt'>,
 ): z.ZodType<ShuttleValues, ShuttleValues> {
-  const isAhead = (values: ShuttleValues, field: 'appointmentAt' | 'pickupAt'): boolean =>
+  const isValidTime = (values: ShuttleValues, field: 'appointmentAt' | 'pickupAt'): boolean =>
     values[field] === saved?.[field] || new Date(values[field]) > now;
   const error = 'Choose a time that’s still ahead.';
   return fieldsSchema
@@ -31,8 +31,8 @@ export function createShuttleSchema(
       path: ['candidateIds'],
       error: 'Choose someone who could drive.',
     })
-    .refine((values) => isAhead(values, 'appointmentAt'), { path: ['appointmentAt'], error })
-    .refine((values) => isAhead(values, 'pickupAt'), { path: ['pickupAt'], error })
+    .refine((values) => isValidTime(values, 'appointmentAt'), { path: ['appointmentAt'], error })
+    .refine((values) => isValidTime(values, 'pickupAt'), { path: ['pickupAt'], error })
     .refine(({ pickupAt, appointmentAt }) => Date.parse(pickupAt) <= Date.parse(appointmentAt), {
       path: ['pickupAt'],
       error: 'The pickup needs to be before the appointment.',

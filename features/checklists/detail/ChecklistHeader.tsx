@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Card, IconBadge, ScreenTitle, Text } from '@/components/ui';
 import { useNow } from '@/lib/runtime';
+import { useSession } from '@/lib/session/SessionContext';
 import { useRow, useTableSelector } from '@/lib/sync/hooks';
 import { joinDetails } from '@/utils/text';
 
@@ -38,9 +39,11 @@ export function ChecklistHeader({ checklist, isAllDone }: ChecklistHeaderProps):
 }
 
 function LiveProgress({ checklistId }: { checklistId: string }): ReactElement | null {
+  const { userId } = useSession();
   const progress = useTableSelector(
     'checklistItem',
-    (table) => countProgress(filterItems(table, checklistId)).get(checklistId) ?? EMPTY_PROGRESS,
+    (table) =>
+      countProgress(filterItems(table, checklistId), userId).get(checklistId) ?? EMPTY_PROGRESS,
   );
   return progress.itemCount > 0 ? <ProgressLine progress={progress} /> : null;
 }

@@ -8,7 +8,7 @@ import { goBack } from '@/lib/navigation';
 import { useServices } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 import { buildUpdate } from '@/lib/sync/edits';
-import { useRow, useRows, useSync } from '@/lib/sync/hooks';
+import { useRow, useSync } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast';
 
 import type { Checklist } from '../checklist';
@@ -55,7 +55,7 @@ export function ChecklistMenu({ checklist }: { checklist: Checklist }): ReactEle
             description: formatAudience(circle?.name),
             onPress: () => setSheetName('share'),
           },
-          { icon: 'pencil-outline', label: 'Rename', onPress: () => setSheetName('rename') },
+          { icon: 'create-outline', label: 'Rename', onPress: () => setSheetName('rename') },
           {
             icon: 'copy-outline',
             label: 'Use again',
@@ -109,7 +109,6 @@ function SharingForm({
   onDone(): void;
 }): ReactElement {
   const sync = useSync();
-  const hasCircles = useRows('circle').length > 0;
   const [scopeId, setScopeId] = useState(checklist.scopeId);
   const isMoved = scopeId !== checklist.scopeId;
 
@@ -118,21 +117,6 @@ function SharingForm({
     onDone();
   }
 
-  function startCircle(): void {
-    onDone();
-    router.push('/circles/new');
-  }
-
-  if (!hasCircles) {
-    return (
-      <>
-        <Text color="foreground-muted">
-          Lists are shared with a circle, such as your household.
-        </Text>
-        <Button size="large" label="Create a circle" onPress={startCircle} />
-      </>
-    );
-  }
   return (
     <>
       <SharingField scopeId={scopeId} onChange={setScopeId} />

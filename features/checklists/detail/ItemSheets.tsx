@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/ui';
 import { SnoozeSheet } from '@/features/nudges/SnoozeSheet';
+import { AssigneeSheet } from '@/features/people/AssigneeSheet';
 import { useServices } from '@/lib/runtime';
 import { buildUpdate } from '@/lib/sync/edits';
 import { useRow, useSync } from '@/lib/sync/hooks';
 
-import { AssigneeSheet } from '../AssigneeSheet';
 import { snoozeItem } from '../itemActions';
 import { ItemForm } from './ItemForm';
 
@@ -43,8 +43,9 @@ export function ItemSheets({ name, itemId, onChange }: ItemSheetsProps): ReactEl
         isOpen={name === 'assign'}
         onClose={closeSheet}
         scopeId={item.scopeId}
-        item={item}
-        onAssign={(assigneeId) =>
+        subtitle={item.text}
+        assigneeId={item.assigneeId}
+        onChange={(assigneeId) =>
           sync.enqueue(buildUpdate('checklistItem', itemId, { assigneeId }))
         }
       />

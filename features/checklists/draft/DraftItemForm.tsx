@@ -5,7 +5,7 @@ import { useNow } from '@/lib/runtime';
 import { formatLongDate } from '@/utils/formatDate';
 
 import { describeInvalidText, normalizeText } from '../itemText';
-import { computeDueAt, formatLeadTime, type DraftItem } from './draftItems';
+import { computeDueAt, formatShortLeadTime, type DraftItem } from './draftItems';
 import type { Occasion } from './occasion';
 
 const COMMON_LEAD_DAYS = [21, 14, 7, 3, 1, 0];
@@ -45,10 +45,16 @@ export function DraftItemForm({ item, occasion, onSave }: DraftItemFormProps): R
         onSubmitEditing={saveItem}
       />
       {leadDays.length > 0 && (
-        <Field label="When" hint={dueAt ? `Due ${formatLongDate(dueAt)}` : 'No due date'}>
+        <Field
+          label="How long before"
+          hint={dueAt ? `Due ${formatLongDate(dueAt)}` : 'No due date'}
+        >
           <ChoiceChips
-            label="When"
-            options={[null, ...leadDays].map((value) => ({ value, label: formatLeadTime(value) }))}
+            label="How long before"
+            options={[null, ...leadDays].map((value) => ({
+              value,
+              label: formatShortLeadTime(value),
+            }))}
             value={dueAt ? daysBefore : null}
             onChange={setDaysBefore}
           />

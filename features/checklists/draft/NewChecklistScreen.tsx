@@ -11,7 +11,13 @@ import type { Checklist } from '../checklist';
 import { createChecklist, type NewChecklist } from '../checklistActions';
 import type { NewItem } from '../itemActions';
 import type { DraftItem } from './draftItems';
-import { buildDraftRequest, convertEvent, getChecklistFields, type Occasion } from './occasion';
+import {
+  BLANK_OCCASION,
+  buildDraftRequest,
+  convertEvent,
+  getChecklistFields,
+  type Occasion,
+} from './occasion';
 import { OccasionStep } from './OccasionStep';
 import { ReviewStep } from './ReviewStep';
 import { ShareStep } from './ShareStep';
@@ -34,7 +40,11 @@ export function NewChecklistScreen(): ReactElement {
   const hasSaved = useRef(false);
 
   const [stepIndex, setStepIndex] = useState(0);
-  const [occasion, setOccasion] = useState(event ? convertEvent(event) : null);
+  const [occasion, setOccasion] = useState(() => {
+    if (event) return convertEvent(event);
+    // Without any event to pick, the form starts on a typed occasion.
+    return session.sync.getRows('event').length === 0 ? BLANK_OCCASION : null;
+  });
   const [note, setNote] = useState('');
   const [draft, setDraft] = useState<Draft | null>(null);
   const [items, setItems] = useState<DraftItem[]>([]);

@@ -127,7 +127,7 @@ export function OccasionStep(props: OccasionStepProps): ReactElement {
       {occasion && !isExhausted && (
         <TextField
           label="Anything we should know?"
-          placeholder="Optional: ten seven-year-olds, at home"
+          placeholder="Optional: who’s going, where, how long"
           hint="A draft sends the title, dates, location and this note. Nothing else."
           multiline
           submitBehavior="blurAndSubmit"
@@ -160,7 +160,7 @@ function TypedOccasionFields({
     <>
       <TextField
         label="What’s it for?"
-        placeholder="Camping trip, sleepover"
+        placeholder="Camping trip, hospital stay"
         returnKeyType="done"
         value={occasion.title}
         error={error}

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, ListRow, RowGroup, StepScreen, TextField } from '@/components/ui';
+import { AssigneeSheet } from '@/features/people/AssigneeSheet';
 import { SharingField } from '@/features/people/SharingField';
 import { useScopePeople } from '@/features/people/usePeople';
 import { useNow, useServices } from '@/lib/runtime';
 import { formatDay } from '@/utils/formatDate';
 
 import { AssigneeButton } from '../AssigneeButton';
-import { AssigneeSheet } from '../AssigneeSheet';
 import type { NewItem } from '../itemActions';
 import { describeInvalidText } from '../itemText';
 import { computeDueAt, groupDraftItems, type DraftItem } from './draftItems';
@@ -99,8 +99,9 @@ export function ShareStep(props: ShareStepProps): ReactElement {
           isOpen={picker.isOpen}
           onClose={() => setPicker({ ...picker, isOpen: false })}
           scopeId={scopeId}
-          item={picker.item}
-          onAssign={(assigneeId) => assignItem(picker.item.key, assigneeId)}
+          subtitle={picker.item.text}
+          assigneeId={findAssignee(picker.item)?.id ?? null}
+          onChange={(assigneeId) => assignItem(picker.item.key, assigneeId)}
         />
       )}
     </StepScreen>

@@ -1,6 +1,7 @@
 import { addDays, addHours, min, parseISO } from 'date-fns';
 
 import { setClockTime } from '@/features/nudges/quietHours';
+import { formatCount } from '@/utils/text';
 
 import { DEFAULT_DUE_CLOCK_TIME } from '../checklist';
 import type { Occasion } from './occasion';
@@ -46,10 +47,21 @@ export function groupDraftItems(items: DraftItem[], occasion: Occasion, now: Dat
     .sort((first, second) => (second.daysBefore ?? Infinity) - (first.daysBefore ?? Infinity));
 }
 
+function splitLeadTime(daysBefore: number): [count: number, unit: string] {
+  return daysBefore % 7 === 0 ? [daysBefore / 7, 'week'] : [daysBefore, 'day'];
+}
+
+/** `Two weeks before`, for a heading. */
 export function formatLeadTime(daysBefore: number | null): string {
   if (daysBefore === null) return 'When you can';
   if (daysBefore === 0) return 'On the day';
   if (daysBefore === 1) return 'The day before';
-  const [count, unit] = daysBefore % 7 === 0 ? [daysBefore / 7, 'week'] : [daysBefore, 'day'];
+  const [count, unit] = splitLeadTime(daysBefore);
   return `${NUMBER_NAMES[count - 1] ?? count} ${unit}${count === 1 ? '' : 's'} before`;
+}
+
+/** `2 weeks`, for a chip. */
+export function formatShortLeadTime(daysBefore: number | null): string {
+  if (daysBefore === null) return 'No date';
+  return daysBefore === 0 ? 'Same day' : formatCount(...splitLeadTime(daysBefore));
 }

@@ -1,11 +1,9 @@
 import { useRef, useState } from 'react';
 
-import { useAssistAllowance } from '@/features/plans/useAssistAllowance';
+import { storeAssistAllowance, useAssistAllowance } from '@/features/plans/useAssistAllowance';
 import { getUserMessage, NetworkError } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
-import { useNow } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
-import { formatIsoDate } from '@/utils/formatDate';
 import { generateId } from '@/utils/generateId';
 import { formatCount } from '@/utils/text';
 
@@ -23,7 +21,6 @@ export interface Drafting {
 
 export function useDrafting(): Drafting {
   const { api, queryClient } = useSession();
-  const today = formatIsoDate(useNow());
   const [error, setError] = useState<string | null>(null);
   // Repeating a request repeats its key, so a draft whose reply was lost is charged once.
   const keysByRequest = useRef(new Map<string, string>());
@@ -39,7 +36,7 @@ export function useDrafting(): Drafting {
     try {
       const options = { body, idempotencyKey, timeoutMs: DRAFT_TIMEOUT_MS };
       const reply = await api.request('post', '/assists/checklist', options);
-      queryClient.setQueryData(['assistAllowance'], reply.allowance);
+      storeAssistAllowance(queryClient, reply.allowance);
       return reply;
     } catch (cause) {
       setError(
@@ -51,8 +48,7 @@ export function useDrafting(): Drafting {
     }
   }
 
-  const limit = allowance && allowance.resetsOn > today ? allowance.limit : null;
-  const remainingCount = allowance && limit !== null ? Math.max(limit - allowance.used, 0) : null;
+  const remainingCount = allowance?.remainingCount ?? null;
   return { remainingCount, resetsOn: allowance?.resetsOn, error, requestDraft };
 }
 
