@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { openLakeWeekend } from './support/openLakeWeekend';
+import { pressNudgeButton } from './support/pressNudgeButton';
 
 test('a drafted list is saved with its edits, due dates, sharing and assignees', async ({
   world,
@@ -133,4 +134,42 @@ test('a list started from an event shows on that event', async ({ world }) => {
   await phone.launch(eventPath);
 
   await expect(phone.getButton(/^Ski trip, .*Just you/)).toBeVisible();
+});
+
+for (const [action, expectedText] of [
+  ['done', '8 of 12'],
+  ['snooze', /^Snoozed until/],
+] as const) {
+  test(`${action} on an item’s notification reaches the other member`, async ({ world }) => {
+    const dana = await openLakeWeekend(world, 'Dana');
+    await dana.getButton('Edit Download maps').click();
+    await dana.pickDateOrTime('Due date', '2027-03-09');
+    await dana.pickDateOrTime('Due time', '10:00');
+    await dana.getButton('Save').click();
+    await dana.synchronize();
+    const sam = await world.openPhone('Sam');
+    await sam.grantNotifications();
+    const expectedNudge = expect.objectContaining({ title: 'Download maps' });
+    await expect.poll(() => sam.listScheduledNudges()).toContainEqual(expectedNudge);
+    await world.setClock('2027-03-09T10:01:00-05:00');
+
+    await pressNudgeButton(sam, 'Download maps', action);
+
+    await expect(dana.getText(expectedText)).toBeVisible();
+  });
+}
+
+test('an assignment changes the counts on Family and on the list’s card', async ({ world }) => {
+  const dana = await openLakeWeekend(world, 'Dana');
+  const sam = await world.openPhone('Sam', '/family');
+  await expect(sam.getButton('Leo, 1 overlap')).toBeVisible();
+  await expect(sam.getButton('Maya, Needs a ride').first()).toBeVisible();
+  await expect(sam.getButton('You, 4 to do').first()).toBeVisible();
+
+  await dana.getButton('Assign Life jackets for two kids: Anyone').click();
+  await dana.getControl('radio', /^Sam/).click();
+
+  await expect(sam.getButton('You, 5 to do').first()).toBeVisible();
+  await sam.launch('/organize?pane=lists');
+  await expect(sam.getButton(/^Lake weekend, .*3 for you/)).toBeVisible();
 });

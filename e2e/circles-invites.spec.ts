@@ -20,7 +20,7 @@ test('an opened link survives a restart, sign-in and onboarding', async ({ world
   const phone = await world.openPhone(null);
   await phone.page.goto(`${world.server.url}/join#${code}`);
   await phone.page.getByRole('link', { name: 'Open Porchlight' }).click();
-  await expect(phone.getText('Sign in first. Your invite will be waiting.')).toBeVisible();
+  await expect(phone.getButton('Continue with email')).toBeVisible();
 
   await phone.launch();
   await phone.getButton('Continue with email').click();
@@ -29,9 +29,11 @@ test('an opened link survives a restart, sign-in and onboarding', async ({ world
   await expect(phone.getText('Check your email')).toBeVisible();
   const [email] = await world.readEmails('lee@example.com');
   await phone.getField('6-digit code').fill(email?.subject.slice(0, 6) ?? '');
-  await expect(phone.getText('Check your email')).toBeHidden();
-  const lee = await world.getAccount('Lee');
-  await lee.mutate('user', 'update', { displayName: 'Lee', isOnboarded: true }, lee.userId);
+  await phone.getField('Your name').fill('Lee');
+  await phone.getButton('Continue').click();
+  await phone.getButton('Skip for now').click();
+  await phone.getButton('Not now').click();
+  await phone.getButton('Finish').click();
   await phone.getButton('Join circle').click();
 
   await expect(phone.getText('Your household · 3 of 6 seats')).toBeVisible();

@@ -100,3 +100,17 @@ test('the sharing field creates and selects a first circle', async ({ world }) =
 
   await expect(phone.getControl('radio', 'The Kims')).toBeChecked();
 });
+
+test('a person added from a private record goes to the chosen circle', async ({ world }) => {
+  const phone = await world.openPhone('Alex', '/refills/new');
+  await phone.getButton(/^Who it’s for/).click();
+  await phone.getButton('Add someone').click();
+  await phone.getControl('radio', 'Grandma Ruth').click();
+  await phone.getField('Their name').fill('Walt');
+
+  await phone.getButton('Add person').click();
+
+  const dana = await world.openPhone('Dana', '/family');
+  await dana.getButton(/^Grandma Ruth, /).click();
+  await expect(dana.getButton('Walt Nudges go to Alex')).toBeVisible();
+});

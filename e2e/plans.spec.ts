@@ -62,3 +62,22 @@ test('without a store, nothing is for sale and restoring asks the server', async
   await expect(phone.getText('Purchases aren’t available right now.')).toBeVisible();
   await expect(phone.getButton(/^Continue with/)).toBeHidden();
 });
+
+test('a member of two households sees the one that pays', async ({ world }) => {
+  const dana = await world.openPhone('Dana', '/care');
+  const alex = await world.openPhone('Alex', '/plans');
+
+  await alex.getButton(/^Cover Grandma Ruth/).click();
+  await alex.getButton('Make it my household').click();
+  await expect(dana.getButton('Picked up Lisinopril')).toBeVisible();
+  await alex.getButton('Invite to the household').click();
+  await alex.getField('Their email (optional)').fill('sam@example.com');
+  await alex.getButton('Create invite').click();
+  const sam = await world.openPhone('Sam', '/family');
+  await world.advanceClock({ minutes: 1 });
+  await sam.getButton('Join Grandma Ruth').click();
+  await expect(sam.getText('You joined Grandma Ruth.')).toBeVisible();
+  await sam.launch('/plans');
+
+  await expect(sam.getText('Owner of Grandma Ruth')).toBeVisible();
+});

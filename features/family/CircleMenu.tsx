@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { ActionSheet, ConfirmSheet, IconButton, Sheet } from '@/components/ui';
-import { hasOwnHousehold, MAX_HOUSEHOLD_SEATS, type Circle } from '@/features/people/circles';
+import { ActionSheet, IconButton, Sheet } from '@/components/ui';
+import { hasOwnHousehold, type Circle } from '@/features/people/circles';
+import { HouseholdStatusSheet } from '@/features/people/HouseholdStatusSheet';
 import { useCirclePeople, useCircles } from '@/features/people/useCircles';
 import { useOwnPerson } from '@/features/people/useOwnPerson';
 import { buildUpdate } from '@/lib/sync/edits';
@@ -13,7 +14,8 @@ import { RemoveMemberSheet } from './RemoveMemberSheet';
 import { RenameCircleForm } from './RenameCircleForm';
 import { TransferOwnershipSheet } from './TransferOwnershipSheet';
 
-type SheetName = 'menu' | 'rename' | 'household' | 'transfer' | 'leave' | 'delete';
+type SheetName =
+  'menu' | 'rename' | 'markHousehold' | 'unmarkHousehold' | 'transfer' | 'leave' | 'delete';
 
 export function CircleMenu({ circle }: { circle: Circle }): ReactElement {
   const sync = useSync();
@@ -53,7 +55,8 @@ export function CircleMenu({ circle }: { circle: Circle }): ReactElement {
             (circle.isHousehold || !ownsHousehold) && {
               icon: 'home-outline',
               label: circle.isHousehold ? 'Not my household' : 'Make it my household',
-              onPress: () => setOpenSheet('household'),
+              description: circle.isHousehold ? undefined : 'Its members then share your plan',
+              onPress: () => setOpenSheet(circle.isHousehold ? 'unmarkHousehold' : 'markHousehold'),
             },
           isOwner &&
             hasSuccessor && {
@@ -73,19 +76,11 @@ export function CircleMenu({ circle }: { circle: Circle }): ReactElement {
       <Sheet {...getSheetProps('rename')} title="Rename circle">
         <RenameCircleForm initialName={circle.name} onSave={renameCircle} />
       </Sheet>
-      <ConfirmSheet
-        {...getSheetProps('household')}
-        title={circle.isHousehold ? 'Not your household?' : 'Make it your household?'}
-        message={
-          circle.isHousehold
-            ? 'Everyone and everything stays in the circle, but its members stop sharing your plan.'
-            : `A household holds up to ${MAX_HOUSEHOLD_SEATS} people with accounts, who share your plan.`
-        }
-        confirmLabel={circle.isHousehold ? 'Make it an ordinary circle' : 'Make it my household'}
-        isDestructive={false}
-        onConfirm={() =>
-          sync.enqueue(buildUpdate('circle', circle.id, { isHousehold: !circle.isHousehold }))
-        }
+      <HouseholdStatusSheet {...getSheetProps('markHousehold')} circle={circle} isHousehold />
+      <HouseholdStatusSheet
+        {...getSheetProps('unmarkHousehold')}
+        circle={circle}
+        isHousehold={false}
       />
       <TransferOwnershipSheet {...getSheetProps('transfer')} circle={circle} />
       <RemoveMemberSheet

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { OfflineBanner } from '@/components/OfflineBanner';
 import {
   ActionCard,
   Avatar,
@@ -39,6 +40,7 @@ export function CircleScreen(): ReactElement {
   return (
     <Screen topBar={<CircleMenu circle={circle} />}>
       <ScreenTitle label={describeCircle(circle, circlePeople)} title={circle.name} />
+      <OfflineBanner />
       <TileGrid>
         <ActionCard
           layout="tile"

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useServices, useSessionState } from '@/lib/runtime';
-import { showErrorToast, showToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/toast';
 
 import { writeOpenedInviteCode } from './openedInviteCode';
 
@@ -16,11 +16,9 @@ export function JoinLinkScreen(): ReactElement | null {
   useEffect(() => {
     if (!code) return;
     writeOpenedInviteCode(storage, code)
-      .then(() => {
-        if (!isSignedIn) showToast({ message: 'Sign in first. Your invite will be waiting.' });
-      }, showErrorToast)
+      .catch(showErrorToast)
       .finally(() => setIsHandled(true));
-  }, [code, isSignedIn, storage]);
+  }, [code, storage]);
 
   if (code && !isHandled) return null;
   return <Redirect href={isSignedIn ? '/' : '/welcome'} />;

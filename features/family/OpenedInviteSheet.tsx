@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, IconBadge, Notice, Sheet, Skeleton, Text } from '@/components/ui';
@@ -11,19 +11,14 @@ import { useSession } from '@/lib/session/SessionContext';
 import { useProfile } from '@/lib/sync/hooks';
 import { formatCount, joinDetails } from '@/utils/text';
 
-import { clearOpenedInviteCode, readOpenedInviteCode } from './openedInviteCode';
+import { clearOpenedInviteCode, useOpenedInviteCode } from './openedInviteCode';
 
 /** Offers the invite whose link was last opened. A link alone never joins a circle. */
 export function OpenedInviteSheet(): ReactElement | null {
   const { storage } = useServices();
   const { isOnboarded } = useProfile();
-  const [code, setCode] = useState<string | null>(null);
+  const code = useOpenedInviteCode();
   const [isDismissed, setIsDismissed] = useState(false);
-
-  // `JoinLinkScreen` replaces the signed-in layout, so every opened link mounts this again.
-  useEffect(() => {
-    void readOpenedInviteCode(storage).then(setCode);
-  }, [storage]);
 
   function dismissInvite(): void {
     setIsDismissed(true);

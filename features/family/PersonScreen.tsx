@@ -18,6 +18,7 @@ import { EditPersonButton } from './EditPersonButton';
 import { MembershipRow } from './MembershipRow';
 import { NeedRows } from './NeedRows';
 import { sortNeeds, summarizePersonNeeds } from './needSummaries';
+import { ShuttlesSection } from './ShuttlesSection';
 import { UpcomingSection } from './UpcomingSection';
 import { useMemberships } from './useMemberships';
 import { useNeeds } from './useNeeds';
@@ -47,6 +48,7 @@ export function PersonScreen(): ReactElement {
           <Notice tint="green" icon="sunny-outline" lead="All set." message="Nothing is open." />
         )}
       </Section>
+      <ShuttlesSection personId={id} />
       <UpcomingSection personId={id} />
       {memberships.length > 0 && (
         <Section title="Circles">

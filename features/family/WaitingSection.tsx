@@ -1,19 +1,23 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { Section, TextButton, TileGrid } from '@/components/ui';
+import { useUpcomingAgenda } from '@/features/calendars/agenda/useAgenda';
+import { useDrives } from '@/features/carpools/useDrives';
 import { listUnansweredInvites } from '@/features/people/invites';
 import { useNow } from '@/lib/runtime';
 import { useRows } from '@/lib/sync/hooks';
 
 import { ReceivedInviteCard } from './ReceivedInviteCard';
-import { useWaitingItems } from './useWaitingItems';
+import { useInbox } from './useInbox';
 
 const PAGE_SIZE = 12;
 
 /** Collapsed to the invites, or else to one decision, so that the circles stay in view. */
 export function WaitingSection(): ReactElement | null {
+  // Unlike the inbox's invites, these include the postponed ones.
   const invites = listUnansweredInvites(useRows('receivedInvite'), useNow());
-  const items = useWaitingItems();
+  const { rides, overlaps, dueItems } = useInbox(useUpcomingAgenda(useDrives()).overlaps);
+  const items = [...rides, ...overlaps, ...dueItems];
   const [pageCount, setPageCount] = useState(0);
   if (invites.length + items.length === 0) return null;
 

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { ActionCard, Avatar, IconBadge, ListRow, RowGroup, Section } from '@/components/ui';
+import { Avatar, IconBadge, ListRow, RowGroup, Section } from '@/components/ui';
 import { InviteSheet } from '@/features/people/InviteSheet';
 import { useProfile } from '@/lib/sync/hooks';
 
+import { HouseholdOptions } from './HouseholdOptions';
 import type { Household } from './useHousehold';
 
 interface HouseholdSectionProps {
@@ -20,13 +20,7 @@ export function HouseholdSection({ household, isEntitled }: HouseholdSectionProp
   if (!household) {
     return (
       <Section title="Your household">
-        <ActionCard
-          icon="home-outline"
-          tint="green"
-          title="Start your household"
-          description="A paid plan covers everyone in it."
-          onPress={() => router.push('/circles/new')}
-        />
+        <HouseholdOptions />
       </Section>
     );
   }

@@ -52,8 +52,8 @@ function PlanDetails({ plan }: { plan: CurrentPlan }): ReactElement {
     storePlans.find(isRenewingPlan) ??
     storePlans[0];
 
-  const footer = (
-    <>
+  const actions = (
+    <View className="gap-2">
       {notice && (
         <Notice
           role="alert"
@@ -83,11 +83,12 @@ function PlanDetails({ plan }: { plan: CurrentPlan }): ReactElement {
         />
       )}
       <Button variant="ghost" label="Restore purchases" onPress={restorePurchases} />
-    </>
+    </View>
   );
 
+  // The key scrolls back to the top, where the offers appear.
   return (
-    <Screen footer={footer}>
+    <Screen key={String(isChoosing)} footer={isChoosing && actions}>
       <View className="gap-2.5">
         <ScreenTitle
           label="Your plan"
@@ -115,6 +116,12 @@ function PlanDetails({ plan }: { plan: CurrentPlan }): ReactElement {
       </View>
       {(household !== null || isEntitled) && (
         <HouseholdSection household={household} isEntitled={isEntitled} />
+      )}
+      {!isChoosing && actions}
+      {!isChoosing && subscription?.source === 'store' && subscription.willRenew && (
+        <Text variant="caption" className="px-1 text-center">
+          To cancel, open your phone’s subscription settings. Nothing is deleted when a plan ends.
+        </Text>
       )}
     </Screen>
   );

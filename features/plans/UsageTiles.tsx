@@ -23,11 +23,11 @@ export function UsageTiles({ isEntitled, memberCount }: UsageTilesProps): ReactE
   const freeSeatCount = MAX_HOUSEHOLD_SEATS - memberCount;
 
   function describeAssists(): { value: string; detail: string } {
-    if (isEntitled) return { value: 'No limit', detail: 'Draft as often as you like' };
-    if (!allowance?.limit) return { value: '–', detail: 'Shown once you’re connected' };
+    if (isEntitled) return { value: 'No limit', detail: 'Draft any time' };
+    if (!allowance) return { value: '–', detail: 'Shown once you’re connected' };
     const resetDate = formatMonthDay(parseISO(allowance.resetsOn), now);
     return {
-      value: String(Math.max(0, allowance.limit - allowance.used)),
+      value: String(allowance.remainingCount),
       detail: joinDetails(`of ${allowance.limit}`, `resets ${resetDate}`),
     };
   }

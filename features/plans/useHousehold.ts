@@ -11,12 +11,11 @@ export interface Household {
 
 /** The household whose seats `plan` concerns: the one that covers the user, else their own. */
 export function useHousehold(plan: CurrentPlan): Household | null {
-  const { id: userId } = useProfile();
+  const { id: userId, seatCircleId } = useProfile();
   const circles = useRows('circle');
   const members = useRows('circleMember');
-  const isOwnHousehold = plan.kind !== 'seat';
-  const circle = circles.find(
-    ({ isHousehold, ownerId }) => isHousehold && (ownerId === userId) === isOwnHousehold,
+  const circle = circles.find(({ id, isHousehold, ownerId }) =>
+    plan.kind === 'seat' ? id === seatCircleId : isHousehold && ownerId === userId,
   );
   if (!circle) return null;
   return {
