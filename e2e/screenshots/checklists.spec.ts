@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { openLakeWeekend } from '../support/openLakeWeekend';
 import { captureScreen } from './captureScreen';
+import { closeSheet } from './closeSheet';
 
 test('a shared list and its sheets', async ({ world }) => {
   const phone = await openLakeWeekend(world, 'Dana');
@@ -19,6 +20,10 @@ test('a shared list and its sheets', async ({ world }) => {
   await phone.getButton(/^Sharing/).click();
   await phone.getControl('radio', 'Soccer families').click();
   await captureScreen(phone.page, 'list-sharing');
+  await closeSheet(phone);
+  await phone.getButton('List options').click();
+  await phone.getButton(/^Use again/).click();
+  await captureScreen(phone.page, 'list-copy');
 
   await phone.launch('/organize?pane=lists');
   await captureScreen(phone.page, 'lists');
@@ -69,4 +74,32 @@ test('other occasions, and no assists left', async ({ world }) => {
 
   await phone.getControl('radio', 'Other').click();
   await captureScreen(phone.page, 'list-new-no-assists');
+  await phone.getButton('Get unlimited assists').click();
+  await captureScreen(phone.page, 'list-new-upgrade');
+});
+
+test('a long list, offline', async ({ world }) => {
+  const phone = await openLakeWeekend(world, 'Dana');
+  await phone.setConnected(false);
+  const lines = Array.from(
+    { length: 200 },
+    (_, index) => `Label box ${index + 1} with its room, its contents and who is carrying it`,
+  );
+  await phone.getField('Add an item').fill([...lines, 'Too long '.repeat(20)].join('\n'));
+  await captureScreen(phone.page, 'list-long-offline');
+});
+
+test('drafting offline', async ({ world }) => {
+  const phone = await world.openPhone('Kim', '/lists/new');
+  await phone.setConnected(false);
+  await phone.getField('What’s it for?').fill('Mom’s hospital stay');
+  await phone.getButton('Draft my list').click();
+  await expect(phone.getText(/^Drafting needs a connection/)).toBeVisible();
+  await captureScreen(phone.page, 'list-new-offline');
+
+  await phone.getControl('radio', 'Holiday').click();
+  await expect(phone.getText('Holidays didn’t load')).toBeVisible();
+  await captureScreen(phone.page, 'list-new-holidays-error');
+  await phone.getControl('radio', 'Event').click();
+  await captureScreen(phone.page, 'list-new-no-events');
 });

@@ -1,11 +1,8 @@
-import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
-import { captureScreen } from './captureScreen';
+import { randomUUID } from 'node:crypto';
 
-async function closeSheet(phone: Phone) {
-  await phone.getButton('Close').click({ position: { x: 10, y: 10 } });
-  await expect(phone.getButton('Close')).toBeHidden();
-}
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from './captureScreen';
+import { closeSheet } from './closeSheet';
 
 test('the Family tab and invites', async ({ world }) => {
   const phone = await world.openPhone('Dana', '/family');
@@ -14,6 +11,10 @@ test('the Family tab and invites', async ({ world }) => {
   await phone.getButton(/^\d+ more$/).click();
   await captureScreen(phone.page, 'family-waiting');
   await phone.getButton('Show less').click();
+
+  await phone.getButton(/^Priya invited you/).click();
+  await captureScreen(phone.page, 'invite-received');
+  await closeSheet(phone);
 
   await phone.getButton('Invite to Home').click();
   await captureScreen(phone.page, 'invite-form');
@@ -31,6 +32,10 @@ test('a circle and its options', async ({ world }) => {
   await expect(phone.getButton('Share link')).toBeVisible();
   await closeSheet(phone);
   await captureScreen(phone.page, 'circle');
+
+  await phone.getButton(/Open until/).click();
+  await captureScreen(phone.page, 'circle-open-invite');
+  await closeSheet(phone);
 
   await phone.getButton(/^Add by name/).click();
   await captureScreen(phone.page, 'circle-add-person');
@@ -57,6 +62,11 @@ test('a person', async ({ world }) => {
   await captureScreen(phone.page, 'person-edit');
   await closeSheet(phone);
 
+  await phone.getButton('Options for Maya in Home').click();
+  await captureScreen(phone.page, 'person-menu');
+  await phone.getButton(/^Change guardian/).click();
+  await captureScreen(phone.page, 'person-guardian');
+  await closeSheet(phone);
   await phone.getButton('Options for Maya in Home').click();
   await phone.getButton('Remove from circle').click();
   await captureScreen(phone.page, 'person-remove');
@@ -96,10 +106,60 @@ test('an invite link', async ({ world }) => {
   await phone.page.getByRole('link', { name: 'Open Porchlight' }).click();
   await expect(phone.getButton('Join circle')).toBeVisible();
   await captureScreen(phone.page, 'join-link');
+
+  await captureScreen((await world.openPhone('Kim', '/join#ACDE3467')).page, 'join-link-error');
+  const signedOutPhone = await world.openPhone(null, `/join#${invite?.code}`);
+  await captureScreen(signedOutPhone.page, 'join-link-signed-out');
 });
 
 test('the person picker', async ({ world }) => {
   const phone = await world.openPhone('Dana', '/tasks/new');
   await phone.getButton(/^Who’s on it/).click();
   await captureScreen(phone.page, 'person-picker');
+});
+
+test('a patient, and leaving their circle', async ({ world }) => {
+  const phone = await world.openPhone('Dana', '/family');
+  await phone.getButton(/^Grandma Ruth, /).click();
+  await phone.getButton('Circle options').click();
+  await phone.getButton('Leave circle').click();
+  await captureScreen(phone.page, 'circle-leave');
+  await closeSheet(phone);
+  await phone.getButton(/^Ruth/).click();
+  await captureScreen(phone.page, 'person-patient');
+});
+
+test('a large circle with long names, offline', async ({ world }) => {
+  const name = 'Great-grandmother Wilhelmina’s caregivers'.slice(0, 40);
+  const phone = await world.openPhone('Kim', '/circles/new');
+  await phone.getField('Circle name').fill(name);
+  await phone.getButton('Create circle').click();
+  await phone.getButton('Circle options').waitFor();
+  await phone.synchronize();
+  const kim = await world.getAccount('Kim');
+  const [circle] = await kim.listRows('circle');
+  for (let index = 1; index < 60; index += 1) {
+    await kim.mutate('circleMember', 'create', {
+      scopeId: circle!.id,
+      personId: randomUUID(),
+      name: `Maximiliana Featherstonehaugh ${index}`,
+      color: 'purple',
+    });
+  }
+  await phone.synchronize();
+  await phone.setConnected(false);
+  await captureScreen(phone.page, 'circle-long-offline');
+
+  await phone.getButton('Circle options').click();
+  await phone.getButton('Rename').click();
+  await captureScreen(phone.page, 'circle-rename');
+  await closeSheet(phone);
+  await phone.getButton(/^Invite With/).click();
+  await phone.getButton('Create invite').click();
+  await captureScreen(phone.page, 'invite-offline');
+  await closeSheet(phone);
+  await phone.getButton(/^Maximiliana Featherstonehaugh 1 /).click();
+  await captureScreen(phone.page, 'person-long-empty');
+  await phone.launch('/family');
+  await captureScreen(phone.page, 'family-long-offline');
 });

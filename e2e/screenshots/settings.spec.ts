@@ -32,6 +32,9 @@ test('settings', async ({ world }) => {
   await phone.getButton(/^Tone/).click();
   await captureScreen(phone.page, 'settings-tone');
   await phone.getButton('Done').click();
+  await phone.getButton('Sign out everywhere').click();
+  await captureScreen(phone.page, 'settings-sign-out-everywhere');
+  await phone.getButton('Not now').click();
   await phone.setConnected(false);
   await phone.getControl('switch', 'Ride emails').click();
   await phone.getButton('Sign out').click();
@@ -39,6 +42,9 @@ test('settings', async ({ world }) => {
 
   await phone.launch('/settings/profile');
   await captureScreen(phone.page, 'settings-profile');
+  await phone.getField('Your name').fill(' ');
+  await phone.getButton('Save').click();
+  await captureScreen(phone.page, 'settings-profile-error');
   await phone.launch('/settings/privacy');
   await captureScreen(phone.page, 'settings-privacy', 1100);
   await phone.launch('/settings/time-zone');
