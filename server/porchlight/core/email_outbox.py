@@ -94,9 +94,17 @@ def _deliver_next_email(context: Context) -> bool:
             logger.error("Dropped email %s: it was encrypted with another SECRET_KEY", queued.id)
         except EmailDeliveryError as error:
             logger.warning("Delivery of email %s failed: %s", queued.id, error)
-            doublings = min(queued.failure_count, MAX_RETRY_DOUBLINGS)
-            queued.send_at = now + FIRST_RETRY_DELAY * 2**doublings
-            queued.failure_count += 1
+            _schedule_retry(queued, now)
             return isinstance(error, EmailRejectedError)
+        except Exception as error:
+            # Left at the head of the queue, this email would block every later one.
+            logger.error("Sending email %s raised %s", queued.id, type(error).__name__)
+            _schedule_retry(queued, now)
+            return True
         session.delete(queued)
         return True
+
+
+def _schedule_retry(queued: QueuedEmail, now: datetime) -> None:
+    queued.send_at = now + FIRST_RETRY_DELAY * 2 ** min(queued.failure_count, MAX_RETRY_DOUBLINGS)
+    queued.failure_count += 1

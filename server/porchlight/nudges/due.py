@@ -39,12 +39,14 @@ def plan_due_nudges(
     recipient = get_user(transaction, responsible_id or owner_id)
     if assignee_id and scope_id == owner_id:
         assignee = _find_in_any_circle(transaction, owner_id, assignee_id)
-    ward_label = f"For {assignee.name}" if assignee and assignee.user_id is None else None
+    dependent_label = f"For {assignee.name}" if assignee and assignee.user_id is None else None
     return plan_series(
         DUE_KIND,
         series_start,
         recipient,
-        lambda attempt: compose_due_wording(subject, recipient.tone, attempt, label, ward_label),
+        lambda attempt: compose_due_wording(
+            subject, recipient.tone, attempt, label, dependent_label
+        ),
     )
 
 

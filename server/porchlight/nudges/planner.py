@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass, replace
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid5
 
@@ -89,12 +89,13 @@ def send_notice(
     recipient: User,
     wording: Wording,
     expires_at: datetime | None = None,
+    delay: timedelta = timedelta(),
 ) -> datetime | None:
-    """Notifies `recipient` once: now, or when their quiet hours end.
+    """Notifies `recipient` once: after `delay`, or when their quiet hours end.
 
     Returns the fire time, or None when quiet hours last until `expires_at` and nothing is stored.
     """
-    fire_at = QuietHours.from_user(recipient).postpone_instant(transaction.now)
+    fire_at = QuietHours.from_user(recipient).postpone_instant(transaction.now + delay)
     if expires_at is not None and fire_at >= expires_at:
         return None
     notice = PlannedNudge(

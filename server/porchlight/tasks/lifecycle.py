@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlmodel import and_, col, func, or_, select
+from sqlmodel import col, func, or_, select
 
-from porchlight.circles.models import Circle, CircleMember
+from porchlight.circles.membership import build_responsibility_condition
+from porchlight.circles.models import Circle
 from porchlight.nudges.schedule import MAX_SERIES_DURATION
 from porchlight.sync.transaction import Transaction
 from porchlight.tasks.models import Task
@@ -28,17 +29,9 @@ def release_member(transaction: Transaction, circle_id: UUID, person_id: UUID) -
 
 def replan_user_nudges(transaction: Transaction, user_id: UUID) -> None:
     """Replans the open tasks that can still nudge `user_id`, for themselves or as a guardian."""
-    circle_ids = select(CircleMember.scope_id).where(CircleMember.user_id == user_id)
-    ward_ids = select(CircleMember.person_id).where(CircleMember.guardian_id == user_id)
     recipient_id = func.coalesce(Task.assignee_id, Task.owner_id)
     statement = select(Task).where(
-        or_(
-            Task.scope_id == user_id,
-            and_(
-                col(Task.scope_id).in_(circle_ids),
-                or_(recipient_id == user_id, recipient_id.in_(ward_ids)),
-            ),
-        ),
+        build_responsibility_condition(Task, recipient_id, user_id),
         col(Task.done_at).is_(None),
         func.greatest(Task.due_at, Task.snoozed_until) > transaction.now - MAX_SERIES_DURATION,
     )
