@@ -5,8 +5,7 @@ import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 import { InboxCard, type InboxItem } from '@/components/InboxCard';
 import { Button, Section, Text, useTileStyle } from '@/components/ui';
 import { MOTION_DURATION_MS, type Tint } from '@/constants/theme';
-
-import { countInboxItems, type Inbox } from './useInbox';
+import { countInboxItems, type Inbox } from '@/features/family/useInbox';
 
 const MAX_UNCOLLAPSED_COUNT = 3;
 const SHOWN_OVERLAP_COUNT = 2;

@@ -10,13 +10,13 @@ import { useUpcomingAgenda } from '@/features/calendars/agenda/useAgenda';
 import { SourceErrorLine } from '@/features/calendars/SourceErrorLine';
 import { useForcedRefresh } from '@/features/calendars/useForcedRefresh';
 import { useDrives } from '@/features/carpools/useDrives';
+import { countInboxItems, useInbox } from '@/features/family/useInbox';
 import { useNow } from '@/lib/runtime';
 import { useProfile, useTable } from '@/lib/sync/hooks';
 
 import { DayAgenda } from './DayAgenda';
 import { InboxSection } from './InboxSection';
 import { TodayHeader } from './TodayHeader';
-import { countInboxItems, useInbox } from './useInbox';
 
 export function TodayScreen(): ReactElement {
   const now = useNow();
