@@ -6,7 +6,8 @@ import { z } from 'zod';
 
 import { Button, FormTextField, StepScreen, Text, TextButton } from '@/components/ui';
 import { SignOutSheet } from '@/features/settings/account/SignOutSheet';
-import { optionalNameSchema, suggestName } from '@/features/settings/displayName';
+import { optionalNameSchema } from '@/features/people/nameSchema';
+import { suggestName } from '@/features/settings/displayName';
 import { TimeZoneField } from '@/features/settings/timeZone/TimeZoneField';
 import { buildUpdate } from '@/lib/sync/edits';
 import { useProfile, useSync } from '@/lib/sync/hooks';

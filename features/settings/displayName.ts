@@ -1,7 +1,5 @@
 import { MAX_NAME_LENGTH } from '@/features/people/nameSchema';
 
-export { optionalNameSchema } from '@/features/people/nameSchema';
-
 /** Returns "Dana" for dana.lee84@example.com. */
 export function suggestName(email: string): string {
   const localPart = email.slice(0, email.lastIndexOf('@'));

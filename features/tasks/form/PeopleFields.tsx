@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { Avatar, SelectField } from '@/components/ui';
+import { AssigneeSheet } from '@/features/people/AssigneeSheet';
 import { getPersonLabel } from '@/features/people/people';
-import { PersonPickerSheet } from '@/features/people/PersonPickerSheet';
 import { SharingField } from '@/features/people/SharingField';
 import { usePeople } from '@/features/people/usePeople';
 import { useSession } from '@/lib/session/SessionContext';
@@ -31,9 +31,9 @@ export function PeopleFields({ control, canMove }: PeopleFieldsProps): ReactElem
   const assignee = people.get(assigneeId.value ?? '');
   const nobodyLabel = scopeId.value === userId ? 'No one in particular' : 'Anyone';
 
-  function changeAssignee([personId]: string[]): void {
-    assigneeId.onChange(personId ?? null);
-    if (scopeId.value === userId) scopeId.onChange(getAssigneeScope(personId ?? null));
+  function changeAssignee(personId: string | null): void {
+    assigneeId.onChange(personId);
+    if (scopeId.value === userId) scopeId.onChange(getAssigneeScope(personId));
   }
 
   function changeScope(newScopeId: string): void {
@@ -57,14 +57,13 @@ export function PeopleFields({ control, canMove }: PeopleFieldsProps): ReactElem
         onPress={() => setIsPickerOpen(true)}
       />
       {canMove && <SharingField scopeId={scopeId.value} onChange={changeScope} />}
-      <PersonPickerSheet
+      <AssigneeSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        title="Who’s on it?"
-        mode="single"
         scopeId={scopeId.value}
-        selectedIds={assignee ? [assignee.id] : []}
+        assigneeId={assignee?.id ?? null}
         nobodyLabel={nobodyLabel}
+        nonReaderLabel="Shares it with their circle"
         onChange={changeAssignee}
       />
     </>
