@@ -23,6 +23,7 @@ test('an opened link survives a restart, sign-in and onboarding', async ({ world
   await expect(phone.getButton('Continue with email')).toBeVisible();
 
   await phone.launch();
+  await expect(phone.getText('Sign in first. Your invite will be waiting.')).toBeVisible();
   await phone.getButton('Continue with email').click();
   await phone.getField('Email').fill('lee@example.com');
   await phone.getButton('Send my code').click();

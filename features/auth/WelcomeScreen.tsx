@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, HouseIllustration, Notice, Screen, Text } from '@/components/ui';
@@ -7,7 +7,7 @@ import { useSessionState } from '@/lib/runtime';
 
 import { OAuthButtons } from './oauth/OAuthButtons';
 
-export function WelcomeScreen(): ReactElement {
+export function WelcomeScreen({ notice }: { notice?: ReactNode }): ReactElement {
   const { wasExpired } = useSessionState();
   return (
     <Screen
@@ -34,6 +34,7 @@ export function WelcomeScreen(): ReactElement {
           message="Please sign in again. Any changes waiting on this phone will sync once you do."
         />
       )}
+      {notice}
       <View className="grow justify-center gap-1">
         <HouseIllustration width={300} />
         <Text variant="display" className="pt-5 text-center">
