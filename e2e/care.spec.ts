@@ -115,7 +115,7 @@ test('a shuttle with a guest candidate opens where their link is sent', async ({
 
   await phone.getButton('Add shuttle').click();
 
-  await expect(phone.getButton('Send link to Rosa')).toBeVisible();
+  await expect(phone.getButton(/^Send link to Rosa/)).toBeVisible();
 });
 
 test.describe('the notification on the refill date', () => {
