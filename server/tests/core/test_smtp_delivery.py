@@ -151,3 +151,19 @@ def test_an_encoded_word_in_the_address_is_refused(mailing_server, smtp_server):
 
     assert [envelope.rcpt_tos for envelope in smtp_server.envelopes] == []
     assert response.status_code == 422
+
+
+def test_an_unexpected_error_in_one_email_does_not_block_the_others(server, monkeypatch):
+    send_email = server.mailbox.send_email
+
+    def send_unless_broken(email):
+        if email.to == "broken@example.com":
+            raise ValueError("This email cannot be encoded")
+        send_email(email)
+
+    monkeypatch.setattr(server.mailbox, "send_email", send_unless_broken)
+    server.http.post("/auth/email", json={"email": "broken@example.com"})
+
+    request_email(server)
+
+    assert [email.to for email in server.mailbox.emails] == [ADDRESS]
