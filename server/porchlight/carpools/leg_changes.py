@@ -20,11 +20,16 @@ KINDS_SENT_TO_ACTOR = {NoticeKind.CONFIRMED, NoticeKind.CLAIM_REFUSED}
 
 class LegChanges:
     def __init__(
-        self, transaction: Transaction, actor_id: UUID | None, departing_id: UUID | None
+        self,
+        transaction: Transaction,
+        actor_id: UUID | None,
+        departing_id: UUID | None,
+        is_debounced: bool,
     ) -> None:
         self.transaction = transaction
         self._actor_id = actor_id
         self._departing_id = departing_id
+        self._is_debounced = is_debounced
         self._rides: dict[UUID, Ride] = {}
         self._initial_states: dict[UUID, LegState] = {}
         self._notices: list[Notice] = []
@@ -80,14 +85,18 @@ class LegChanges:
         if self._rides:
             legs = {leg_id: ride.leg for leg_id, ride in self._rides.items()}
             withdraw_stale_notices(transaction, legs, moved_leg_ids)
-        deliver_notices(transaction, self._notices, self.get_roster)
+        deliver_notices(transaction, self._notices, self.get_roster, self._is_debounced)
 
 
 @contextmanager
 def change_legs(
-    transaction: Transaction, actor_id: UUID | None = None, departing_id: UUID | None = None
+    transaction: Transaction,
+    actor_id: UUID | None = None,
+    departing_id: UUID | None = None,
+    *,
+    is_debounced: bool = False,
 ) -> Iterator[LegChanges]:
     """`actor_id` is not told about their own change. `departing_id` is told nothing."""
-    changes = LegChanges(transaction, actor_id, departing_id)
+    changes = LegChanges(transaction, actor_id, departing_id, is_debounced)
     yield changes
     changes.publish_changes()

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import col, delete, select
 
-from porchlight.calendars.models import CalendarSource, Event
+from porchlight.calendars.models import CalendarSource, Event, SourceType
 from porchlight.carpools.departures import EventTimes, move_departure
 from porchlight.carpools.event_copy import can_read_scope, copy_event_values
 from porchlight.carpools.guest_links import revoke_person_links
@@ -46,7 +46,8 @@ def follow_events(transaction: Transaction, source_id: UUID, event_ids: set[UUID
     can_read = cache(partial(can_read_scope, transaction))
 
     # There is no actor: an import runs in the background, so the source's owner is told too.
-    with change_legs(transaction) as changes:
+    # An edit to many weeks of a manual event arrives as one mutation per week.
+    with change_legs(transaction, is_debounced=source.type == SourceType.MANUAL) as changes:
         for date_rides in group_by_carpool(rides):
             carpool = date_rides[0].carpool
             event = events.get(carpool.event_id)

@@ -161,7 +161,7 @@ class RideFeed(SyncedRow, table=True):
 
 
 class PostponedNotice(SQLModel, table=True):
-    """A notice that waits for the end of quiet hours, and is withdrawn if it becomes stale."""
+    """A notice that waits for quiet hours or a debounce to end, and is withdrawn if stale."""
 
     __tablename__ = "postponed_ride_notice"
 

@@ -9,7 +9,7 @@ from sqlmodel import col, delete, select, update
 from porchlight.accounts.users import get_user
 from porchlight.carpools.audience import is_notice_valid
 from porchlight.carpools.leg_state import NoticeKind
-from porchlight.carpools.models import Leg, PostponedNotice
+from porchlight.carpools.models import Carpool, Leg, PostponedNotice
 from porchlight.core.email_outbox import QueuedEmail
 from porchlight.nudges.models import Nudge, TargetType
 from porchlight.nudges.planner import NOTICE_ATTEMPT
@@ -46,6 +46,22 @@ def withdraw_person_notices(transaction: Transaction, circle_id: UUID, person_id
         col(PostponedNotice.person_id) == person_id,
     ):
         _withdraw_notice(transaction, notice)
+
+
+def withdraw_series_notices(
+    transaction: Transaction, series_id: UUID, person_id: UUID, kind: NoticeKind
+) -> Sequence[PostponedNotice]:
+    """Returns the withdrawn notices."""
+    leg_ids = select(Leg.id).join(Carpool).where(Carpool.series_id == series_id)
+    notices = _list_postponed(
+        transaction,
+        col(PostponedNotice.person_id) == person_id,
+        col(PostponedNotice.kind) == kind,
+        col(PostponedNotice.target_id).in_(leg_ids),
+    )
+    for notice in notices:
+        _withdraw_notice(transaction, notice)
+    return notices
 
 
 def reschedule_postponed_emails(transaction: Transaction, user_id: UUID) -> None:
