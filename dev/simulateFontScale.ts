@@ -22,7 +22,8 @@ export function simulateFontScale(fontScale: number): void {
   Dimensions.addEventListener('change', ({ window }) => (window.fontScale = fontScale));
 
   function scaleText(): void {
-    const selector = ':is(div[dir=auto], [role=heading], input, textarea):not([data-font-scale])';
+    const selector =
+      ':is(div[dir=auto], span[class], [role=heading], input, textarea):not([data-font-scale])';
     for (const element of Array.from(document.querySelectorAll<HTMLElement>(selector))) {
       const scale = Math.min(fontScale, getMaxFontScale(element));
       const { fontSize, lineHeight } = getComputedStyle(element);

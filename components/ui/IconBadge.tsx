@@ -5,6 +5,7 @@ import type { Tint } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { getTintForeground, TINT_BACKGROUNDS } from './tints';
+import { useIsLargeText } from './useIsLargeText';
 
 interface IconBadgeProps {
   icon: IconName;
@@ -17,12 +18,14 @@ interface IconBadgeProps {
 
 const BADGE_CLASS_NAME = 'h-10 w-10 items-center justify-center rounded-badge';
 
+/** Without `sourceColor` it is decorative, and gives up its width to large text. */
 export function IconBadge({
   icon,
   tint = 'green',
   isOnTint,
   sourceColor,
-}: IconBadgeProps): ReactElement {
+}: IconBadgeProps): ReactElement | null {
+  const isLargeText = useIsLargeText();
   if (sourceColor) {
     return (
       <View className={BADGE_CLASS_NAME} style={{ backgroundColor: sourceColor }}>
@@ -30,6 +33,7 @@ export function IconBadge({
       </View>
     );
   }
+  if (isLargeText) return null;
   return (
     <View className={`${BADGE_CLASS_NAME} ${isOnTint ? 'bg-surface' : TINT_BACKGROUNDS[tint]}`}>
       <Icon name={icon} color={getTintForeground(tint)} />

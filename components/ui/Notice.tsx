@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { getTintForeground, TINT_BACKGROUNDS } from './tints';
+import { useIsLargeText } from './useIsLargeText';
 
 interface NoticeProps {
   tint: Tint;
@@ -29,12 +30,13 @@ export function Notice({
   role = 'status',
 }: NoticeProps): ReactElement {
   const color = getTintForeground(tint);
+  const isLargeText = useIsLargeText();
   useAnnouncement(role === 'alert' ? message : null);
   return (
     <View
       role={role}
       aria-live={role === 'status' ? 'polite' : undefined}
-      className={`flex-row items-center gap-2.5 rounded-field px-3.5 py-2.5 ${TINT_BACKGROUNDS[tint]}`}
+      className={`flex-row items-center gap-2.5 rounded-field px-3.5 py-2.5 ${TINT_BACKGROUNDS[tint]} ${isLargeText ? 'flex-wrap' : ''}`}
     >
       <Icon name={icon} size={18} color={color} />
       <Text variant="secondary" color={color} className="flex-1">
@@ -45,7 +47,7 @@ export function Notice({
         ) : null}
         {message}
       </Text>
-      {action}
+      {action && isLargeText ? <View className="w-full">{action}</View> : action}
     </View>
   );
 }

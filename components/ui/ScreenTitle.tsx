@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ScreenTitleProps {
   title: string;
@@ -21,9 +22,10 @@ export function ScreenTitle({
   subtitle,
   accessory,
 }: ScreenTitleProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className={`flex-row items-center gap-2 ${isLargeText ? 'flex-wrap' : ''}`}>
+      <View className={`flex-1 ${isLargeText ? 'min-w-[170px]' : ''}`}>
         {overline ? <Text variant="secondary">{overline}</Text> : null}
         {label ? <Text variant="label">{label}</Text> : null}
         <Text variant="title">{title}</Text>

@@ -1,6 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
+
+import { PALETTE } from '@/constants/theme';
 
 import type { DatePickerProps } from './DatePicker';
 
@@ -8,6 +10,7 @@ const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
 
 /** A dialog on Android, and an inline calendar or wheel on iOS. */
 export function NativeDatePicker(props: DatePickerProps): ReactElement {
+  const { primary } = PALETTE[useColorScheme() === 'dark' ? 'dark' : 'light'];
   // Android reopens its dialog, losing the selection, whenever a callback's identity changes.
   const latestProps = useRef(props);
   useEffect(() => {
@@ -25,6 +28,8 @@ export function NativeDatePicker(props: DatePickerProps): ReactElement {
       value={props.value}
       accessibilityLabel={props.label}
       display={Platform.OS === 'ios' ? IOS_DISPLAYS[props.mode] : 'default'}
+      accentColor={primary}
+      style={{ alignSelf: 'center' }}
       is24Hour={props.uses24HourClock}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
