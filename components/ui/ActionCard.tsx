@@ -30,7 +30,11 @@ export function ActionCard({
 }: ActionCardProps): ReactElement {
   const isTile = layout === 'tile';
   return (
-    <Card tint={tint} onPress={onPress} className={isTile ? 'grow' : 'flex-row items-center'}>
+    <Card
+      tint={tint}
+      onPress={onPress}
+      className={isTile ? 'grow' : `flex-row items-center ${layout === 'compact' ? 'grow' : ''}`}
+    >
       <IconBadge icon={icon} tint={tint} isOnTint />
       <View className={isTile ? '' : 'flex-1'}>
         <Text variant="strong">{title}</Text>
