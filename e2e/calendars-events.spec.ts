@@ -83,3 +83,18 @@ test('giving an imported event to another person resolves its overlap', async ({
   await expect(phone.getText('Early release')).toBeVisible();
   await expect(phone.getText(/Leo has two things/)).toBeHidden();
 });
+
+test('a weekly event can be given a later end', async ({ world }) => {
+  const dana = await world.getAccount('Dana');
+  const phone = await world.openPhone('Dana');
+  await phone.getButton(/Piano/).click();
+
+  await phone.getButton(/Every week Until April 27/).click();
+  await phone.pickDateOrTime('Until', '2027-05-12');
+  await phone.getButton('Save').click();
+
+  await expect(phone.getText('Until May 11')).toBeVisible();
+  await expect
+    .poll(async () => (await listStarts(dana, 'Piano')).slice(-2))
+    .toEqual(['2027-05-04T21:30:00Z', '2027-05-11T21:30:00Z']);
+});

@@ -8,7 +8,7 @@ import type { LocalNudge, NudgeAction, NudgeCategory } from '@/services/push/Pus
 export type TargetType = Schemas['TargetType'];
 
 /** The one nudge that the phone schedules for a target until the server's plan arrives. */
-export interface LocalDueNudge {
+interface LocalDueNudge {
   /** Quiet hours are applied afterwards. */
   dueAt: Date;
   title: string;
@@ -18,7 +18,7 @@ export interface LocalDueNudge {
   category?: NudgeCategory;
 }
 
-export interface ActionContext {
+interface ActionContext {
   session: Session;
   now: Date;
   nudge: LocalNudge;

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -14,10 +14,10 @@ import {
   Switch,
   Text,
 } from '@/components/ui';
-import { goBack } from '@/lib/navigation';
 import { buildUpdate } from '@/lib/sync/edits';
 import { useProfile, useSync } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast';
+import { useFormExit } from '@/lib/useFormExit';
 
 import { formatClockTime, formatQuietHours, parseClockTime } from './formatQuietHours';
 import { DEFAULT_QUIET_HOURS, getClockTime, hasQuietHours, type QuietHours } from './quietHours';
@@ -37,7 +37,7 @@ export function QuietHoursScreen(): ReactElement {
   const [{ quietStart, quietEnd }, setBounds] = useState<QuietHours>(
     isEnabled ? profile : DEFAULT_QUIET_HOURS,
   );
-  const hasSaved = useRef(false);
+  const { hasSaved, exitForm } = useFormExit();
 
   const quietHours = isEnabled ? { quietStart, quietEnd } : NO_QUIET_HOURS;
   const isDirty = formatQuietHours(quietHours) !== formatQuietHours(profile);
@@ -50,8 +50,7 @@ export function QuietHoursScreen(): ReactElement {
       await sync.enqueue(buildUpdate('user', profile.id, quietHours));
       showToast({ message: `Quiet hours: ${formatQuietHours(quietHours)}.` });
     }
-    hasSaved.current = true;
-    goBack();
+    exitForm();
   }
 
   return (
@@ -89,7 +88,7 @@ export function QuietHoursScreen(): ReactElement {
           />
         </View>
       )}
-      <DiscardGuard isDirty={isDirty} hasSaved={() => hasSaved.current} />
+      <DiscardGuard isDirty={isDirty} hasSaved={hasSaved} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import {
 
 import { isInQuietHours, postponeInstant, setClockTime, type QuietHours } from './quietHours';
 
-export interface SnoozeChoice {
+interface SnoozeChoice {
   label: string;
   until: Date;
 }

@@ -15,7 +15,7 @@ export function CalendarsStep({ progress, onDone }: OnboardingStepProps): ReactE
     <StepScreen
       {...progress}
       title="Bring your calendars together"
-      subtitle="Yours, school’s, the team’s. Porchlight reads them and never changes them."
+      subtitle="Yours, the school’s, the team’s. Porchlight reads them and never changes them."
       footer={
         <Button
           size="large"

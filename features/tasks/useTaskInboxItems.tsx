@@ -5,9 +5,11 @@ import { InboxCard, type InboxItem } from '@/components/InboxCard';
 import { Button } from '@/components/ui';
 import { getSeriesStart } from '@/features/nudges/getSeriesStart';
 import { isNudgeRecipient } from '@/features/nudges/isNudgeRecipient';
+import { usePeople } from '@/features/people/usePeople';
 import { useNow, useServices } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 import { useRows, useSync } from '@/lib/sync/hooks';
+import { joinDetails } from '@/utils/text';
 
 import { formatOverdueSince } from './formatTask';
 import type { Task } from './task';
@@ -18,12 +20,16 @@ function TaskInboxCard({ task }: { task: Task }): ReactElement {
   const sync = useSync();
   const { clock } = useServices();
   const now = useNow();
+  const assignee = usePeople().get(task.assigneeId ?? '');
   return (
     <InboxCard
       tint="blue"
       label="Still open"
       title={task.title}
-      detail={formatOverdueSince(getSeriesStart(task) ?? now, now)}
+      detail={joinDetails(
+        assignee && !assignee.isMe && assignee.name,
+        formatOverdueSince(getSeriesStart(task) ?? now, now),
+      )}
       onPress={() => router.push(`/tasks/${task.id}`)}
     >
       <Button

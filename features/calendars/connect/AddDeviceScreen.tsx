@@ -78,7 +78,7 @@ function DeviceCalendarChoices({ calendars, installationId }: DeviceCalendars): 
       edits.set(sourceId, buildSourceCreate(sourceId, values, userId, clock.getNow()));
     }
     await connectSources(edits);
-    showToast({ message: `${selectionText} added` });
+    showToast({ message: `${selectionText} added.` });
     goBack();
   }
 

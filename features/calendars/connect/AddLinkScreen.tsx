@@ -11,10 +11,10 @@ import {
 import { buildSourceCreate } from '@/features/calendars/sources/sourceEdits';
 import { SourceFields } from '@/features/calendars/sources/SourceFields';
 import { sourceSchema, type SourceFormValues } from '@/features/calendars/sources/sourceForm';
-import { useFormExit } from '@/features/calendars/useFormExit';
 import { useServices } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 import { showToast } from '@/lib/toast';
+import { useFormExit } from '@/lib/useFormExit';
 import { generateId } from '@/utils/generateId';
 import { formatCount } from '@/utils/text';
 
@@ -54,7 +54,7 @@ export function AddLinkScreen(): ReactElement {
     const values = { ...appearance, ...audience, type: 'ics' as const, connection };
     const edit = buildSourceCreate(sourceId, values, userId, clock.getNow());
     await connectSources(new Map([[sourceId, edit]]));
-    showToast({ message: `${values.label} added` });
+    showToast({ message: `${values.label} added.` });
     exitForm();
   });
 

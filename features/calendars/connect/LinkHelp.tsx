@@ -5,7 +5,7 @@ import { Card, ChoiceChips, Section, Text } from '@/components/ui';
 
 import { LINK_PROVIDERS } from './linkProviders';
 
-const OTHER_PROVIDER = {
+const SCHOOL_OR_TEAM = {
   name: 'School or team',
   steps: [
     'Open the calendar on the school’s or team’s site or app.',
@@ -13,7 +13,7 @@ const OTHER_PROVIDER = {
     'Press and hold that link, then copy it.',
   ],
 };
-const PROVIDERS = [...LINK_PROVIDERS, OTHER_PROVIDER];
+const PROVIDERS = [SCHOOL_OR_TEAM, ...LINK_PROVIDERS];
 
 export function LinkHelp(): ReactElement {
   const [providerIndex, setProviderIndex] = useState(0);
@@ -21,6 +21,7 @@ export function LinkHelp(): ReactElement {
     <Section title="Where to find it">
       <ChoiceChips
         label="Calendar service"
+        layout="scroll"
         options={PROVIDERS.map(({ name }, index) => ({ value: index, label: name }))}
         value={providerIndex}
         onChange={setProviderIndex}

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Button, DiscardGuard, StepScreen, Text } from '@/components/ui';
 import { suggestLabel, type Source } from '@/features/calendars/sources/sourceAppearance';
 import { buildReconnect } from '@/features/calendars/sources/sourceEdits';
-import { useFormExit } from '@/features/calendars/useFormExit';
 import { showToast } from '@/lib/toast';
+import { useFormExit } from '@/lib/useFormExit';
 
 import { FeedPreviewCard } from './FeedPreviewCard';
 import { LinkStep } from './LinkStep';
@@ -24,7 +24,7 @@ export function ReconnectLink({ source, currentUrl }: ReconnectLinkProps): React
 
   async function reconnectSource(url: string): Promise<void> {
     await connectSources(new Map([[source.id, buildReconnect(source.id, { url })]]));
-    showToast({ message: `${source.label} reconnected` });
+    showToast({ message: `${source.label} reconnected.` });
     exitForm();
   }
 

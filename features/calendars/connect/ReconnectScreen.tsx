@@ -49,7 +49,7 @@ function ReconnectDevice(props: ReconnectDeviceProps): ReactElement {
     if (!selectedCalendar) return;
     const edit = buildReconnect(source.id, buildDeviceConnection(selectedCalendar, installationId));
     await connectSources(new Map([[source.id, edit]]));
-    showToast({ message: `${source.label} reconnected` });
+    showToast({ message: `${source.label} reconnected.` });
     goBack();
   }
 

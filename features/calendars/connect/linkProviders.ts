@@ -1,4 +1,4 @@
-export interface LinkProvider {
+interface LinkProvider {
   name: string;
   steps: string[];
   /** Matches the URLs of the provider's web pages, which are not feeds. */
@@ -10,8 +10,8 @@ export const LINK_PROVIDERS: LinkProvider[] = [
   {
     name: 'Google',
     steps: [
-      'Open Google Calendar in a browser and go to Settings.',
-      'Choose the calendar, then Integrate calendar.',
+      'On a computer, open Google Calendar. Its phone app doesn’t show the link.',
+      'In the calendar’s menu, choose Settings and sharing, then Integrate calendar.',
       'Copy “Secret address in iCal format”.',
     ],
     webPagePattern: /^https:\/\/calendar\.google\.com\/(?!calendar\/ical\/)/,
@@ -22,7 +22,7 @@ export const LINK_PROVIDERS: LinkProvider[] = [
     name: 'iCloud',
     steps: [
       'In Apple’s Calendar app, tap Calendars, then the info button beside the calendar.',
-      'Turn on Public Calendar.',
+      'Turn on Public Calendar. Anyone with the link can then read it.',
       'Tap Share Link, then Copy.',
     ],
     webPagePattern: /^https:\/\/(www\.)?icloud\.com\//,
@@ -33,7 +33,7 @@ export const LINK_PROVIDERS: LinkProvider[] = [
     name: 'Outlook',
     steps: [
       'Open Outlook in a browser and go to Settings, Calendar, Shared calendars.',
-      'Under Publish a calendar, choose the calendar and tap Publish.',
+      'Under Publish a calendar, choose the calendar and a level that shows titles, then Publish.',
       'Copy the ICS link, not the HTML one.',
     ],
     webPagePattern: /^https:\/\/outlook\.(live|office|office365)\.com\/(?!.*\.ics(\?|$))/i,

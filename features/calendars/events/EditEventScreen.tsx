@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { FormErrorHint } from '@/components/FormErrorHint';
 import {
   Button,
   DiscardGuard,
@@ -11,13 +12,13 @@ import {
   Screen,
   ScreenTitle,
 } from '@/components/ui';
-import { useFormExit } from '@/features/calendars/useFormExit';
 import { useServices } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 import { buildDelete } from '@/lib/sync/edits';
 import type { Row } from '@/lib/sync/entities';
 import { useRow } from '@/lib/sync/hooks';
 import { enqueueWithUndo } from '@/lib/toast';
+import { useFormExit } from '@/lib/useFormExit';
 
 import { buildEventUpdates } from './eventEdits';
 import { EventAudienceFields, EventDetailFields } from './EventFields';
@@ -51,7 +52,7 @@ function EditEventForm({ event, source }: EditEventFormProps): ReactElement {
   const {
     control,
     handleSubmit,
-    formState: { isDirty },
+    formState: { errors, isDirty },
   } = useForm({ resolver: zodResolver(eventSchema), defaultValues: initialValues });
 
   const saveEvent = handleSubmit(async (values) => {
@@ -72,7 +73,7 @@ function EditEventForm({ event, source }: EditEventFormProps): ReactElement {
       isDestructive: true,
       async apply(events) {
         const edits = events.map(({ id }) => buildDelete('event', id));
-        await enqueueWithUndo(sync, `${event.title} deleted`, ...edits);
+        await enqueueWithUndo(sync, `${event.title} deleted.`, ...edits);
         exitForm(dismissEventScreens);
       },
     });
@@ -81,7 +82,12 @@ function EditEventForm({ event, source }: EditEventFormProps): ReactElement {
   return (
     <Screen
       topBar={<IconButton icon="trash-outline" label="Delete event" onPress={deleteEvent} />}
-      footer={<Button size="large" label="Save" onPress={saveEvent} />}
+      footer={
+        <>
+          <FormErrorHint errors={errors} />
+          <Button size="large" label="Save" onPress={saveEvent} />
+        </>
+      }
     >
       <ScreenTitle title="Edit event" subtitle={`Calendar: ${source.label}`} />
       <EventDetailFields control={control} />

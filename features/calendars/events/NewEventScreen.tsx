@@ -4,11 +4,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { FormErrorHint } from '@/components/FormErrorHint';
 import { Button, DiscardGuard, Screen, ScreenTitle } from '@/components/ui';
-import { useFormExit } from '@/features/calendars/useFormExit';
 import { useServices } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 import { showToast } from '@/lib/toast';
+import { useFormExit } from '@/lib/useFormExit';
 
 import { buildEventCreates } from './eventEdits';
 import { EventAudienceFields, EventDetailFields, EventRepeatFields } from './EventFields';
@@ -30,12 +31,19 @@ export function NewEventScreen(): ReactElement {
 
   const addEvent = handleSubmit(async (values) => {
     await sync.enqueue(...buildEventCreates({ sync, userId, now: clock.getNow() }, values).edits);
-    showToast({ message: `${values.title} added` });
+    showToast({ message: `${values.title} added.` });
     exitForm();
   });
 
   return (
-    <Screen footer={<Button size="large" label="Add event" onPress={addEvent} />}>
+    <Screen
+      footer={
+        <>
+          <FormErrorHint errors={formState.errors} />
+          <Button size="large" label="Add event" onPress={addEvent} />
+        </>
+      }
+    >
       <ScreenTitle title="New event" />
       <EventDetailFields control={control} />
       <EventRepeatFields control={control} />

@@ -5,6 +5,7 @@ import { NOW, USER_ID } from '@/test-support/factories';
 import {
   buildEventCreates,
   buildEventUpdates,
+  buildRepeatEndEdits,
   listRemainingSeries,
   type EditContext,
 } from './eventEdits';
@@ -83,4 +84,24 @@ it('moves later dates to the new weekday and wall-clock time', () => {
     { startAt: '2027-03-18T22:00:00.000Z' },
     { startAt: '2027-03-25T22:00:00.000Z' },
   ]);
+});
+
+it('extends a series by repeating its last date', () => {
+  const series = createSeries();
+
+  const edits = buildRepeatEndEdits(series, new Date('2027-04-08T00:00'));
+
+  const { seriesKey } = series[0]!;
+  expect(listValues(edits)).toMatchObject([
+    { seriesKey, title: 'Judo', startAt: '2027-03-31T13:00:00.000Z' },
+    { seriesKey, title: 'Judo', startAt: '2027-04-07T13:00:00.000Z' },
+  ]);
+});
+
+it('shortens a series by deleting the dates after its new last day', () => {
+  const series = createSeries();
+
+  const edits = buildRepeatEndEdits(series, new Date('2027-03-17T00:00'));
+
+  expect(edits).toMatchObject([{ action: 'delete', rowId: series[2]!.id }]);
 });

@@ -1,15 +1,29 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { compareAsc, differenceInCalendarDays } from 'date-fns';
 
 import { haveSamePeople } from '@/features/calendars/audience';
 import { suggestColor } from '@/features/calendars/sources/sourceAppearance';
 import { buildSourceCreate } from '@/features/calendars/sources/sourceEdits';
-import { addPreviews, buildCreate, buildUpdate, previewPatch, type Edit } from '@/lib/sync/edits';
+import {
+  addPreviews,
+  buildCreate,
+  buildDelete,
+  buildUpdate,
+  previewPatch,
+  type Edit,
+} from '@/lib/sync/edits';
 import type { Row } from '@/lib/sync/entities';
 import type { SyncEngine } from '@/lib/sync/SyncEngine';
 import { generateId } from '@/utils/generateId';
 
 import type { EventFormValues } from './eventForm';
-import { listWeeklyRepeats, parseEventTimes, serializeTimeDraft, shiftByDays } from './timeDraft';
+import {
+  listWeeklyRepeats,
+  parseEventTimes,
+  serializeTimeDraft,
+  shiftByDays,
+  type EventTimes,
+  type TimeDraft,
+} from './timeDraft';
 
 const PRIVATE_SOURCE_LABEL = 'My events';
 
@@ -28,12 +42,11 @@ export function buildEventCreates(
   const { sourceId, sourceEdits } = findOrCreateManualSource(context, scopeId);
   const eventId = generateId();
   const eventEdits = listWeeklyRepeats(times, repeatUntil ?? times.start).map((draft, index) => {
-    const eventTimes = serializeTimeDraft(draft);
     const values = {
-      ...eventTimes,
+      ...serializeOccurrence(draft),
+      ...(!repeatUntil && { originalStart: null }),
       sourceId,
       seriesKey: eventId,
-      originalStart: repeatUntil ? (eventTimes.startAt ?? eventTimes.startDate) : null,
       title,
       location: location || null,
       personIds,
@@ -77,7 +90,37 @@ export function buildEventUpdates(
   return [...(move?.sourceEdits ?? []), ...eventEdits];
 }
 
-/** Returns `event` and the later occurrences of its series. */
+/**
+ * Makes a weekly series end on `lastDay`. `events` are its remaining dates: those after `lastDay`
+ * are deleted, or else the last one is repeated through that day.
+ */
+export function buildRepeatEndEdits(events: readonly Row<'event'>[], lastDay: Date): Edit[] {
+  const removals = events
+    .filter((event) => differenceInCalendarDays(parseEventTimes(event).start, lastDay) > 0)
+    .map(({ id }) => buildDelete('event', id));
+  const lastEvent = events.at(-1);
+  if (removals.length > 0 || !lastEvent) return removals;
+
+  const { sourceId, seriesKey, title, location, personIds, scopeId } = lastEvent;
+  const details = { sourceId, seriesKey, title, location, personIds };
+  return listWeeklyRepeats(parseEventTimes(lastEvent), lastDay)
+    .slice(1)
+    .map((draft) =>
+      buildCreate(
+        'event',
+        generateId(),
+        { ...details, ...serializeOccurrence(draft) },
+        { scopeId },
+      ),
+    );
+}
+
+function serializeOccurrence(draft: TimeDraft): EventTimes & Pick<Row<'event'>, 'originalStart'> {
+  const times = serializeTimeDraft(draft);
+  return { ...times, originalStart: times.startAt ?? times.startDate };
+}
+
+/** Returns `event` and the later occurrences of its series, in order. */
 export function listRemainingSeries(
   event: Row<'event'>,
   events: readonly Row<'event'>[],
@@ -89,6 +132,9 @@ export function listRemainingSeries(
       other.sourceId === event.sourceId &&
       other.seriesKey === event.seriesKey &&
       parseEventTimes(other).start > start,
+  );
+  laterEvents.sort((first, second) =>
+    compareAsc(parseEventTimes(first).start, parseEventTimes(second).start),
   );
   return [event, ...laterEvents];
 }

@@ -28,7 +28,7 @@ export interface TimeDraft {
   end: Date;
 }
 
-export const MAX_REPEAT_MONTHS = 12;
+const MAX_REPEAT_MONTHS = 12;
 const DEFAULT_START_HOUR = 9;
 
 /** One hour, from the next full hour if `day` is today and from 09:00 otherwise. */
@@ -92,10 +92,19 @@ export function describeInvalidRepeat(draft: TimeDraft, lastDay: Date): string |
   if (differenceInCalendarDays(lastDay, addWeeks(draft.start, 1)) < 0) {
     return 'Choose a date at least a week after the start.';
   }
-  if (differenceInCalendarDays(lastDay, addMonths(draft.start, MAX_REPEAT_MONTHS)) > 0) {
-    return `An event can repeat for up to ${MAX_REPEAT_MONTHS} months.`;
-  }
-  return null;
+  return describeExcessiveRepeat(draft.start, lastDay);
+}
+
+/** An existing series can end on the date at `start`, or run for the limit from today. */
+export function describeInvalidRepeatEnd(start: Date, lastDay: Date, now: Date): string | null {
+  if (differenceInCalendarDays(lastDay, start) < 0) return 'Choose this date or a later one.';
+  return describeExcessiveRepeat(max([start, now]), lastDay);
+}
+
+function describeExcessiveRepeat(start: Date, lastDay: Date): string | null {
+  return differenceInCalendarDays(lastDay, addMonths(start, MAX_REPEAT_MONTHS)) > 0
+    ? `An event can repeat for up to ${MAX_REPEAT_MONTHS} months.`
+    : null;
 }
 
 function setDefaultHour(day: Date): Date {

@@ -23,7 +23,7 @@ export type ImportServices = Pick<
   'clock' | 'deviceCalendar' | 'feedDownloader' | 'localization' | 'network' | 'secureStore'
 >;
 
-export interface SourceContents {
+interface SourceContents {
   feedDigest: string | null;
   /** Null when the occurrences equal those of the last upload. */
   changes: { occurrences: UploadedOccurrence[]; occurrenceDigest: string } | null;

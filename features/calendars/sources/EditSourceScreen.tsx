@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, DiscardGuard, MissingScreen, Screen, ScreenTitle } from '@/components/ui';
-import { useFormExit } from '@/features/calendars/useFormExit';
 import { useSession } from '@/lib/session/SessionContext';
 import { buildUpdate } from '@/lib/sync/edits';
 import { useRow, useSync } from '@/lib/sync/hooks';
+import { useFormExit } from '@/lib/useFormExit';
 
 import type { Source } from './sourceAppearance';
 import { SourceFields } from './SourceFields';

@@ -31,7 +31,7 @@ export function RemoveSourceSheet({
       .filter((event) => event.sourceId === source.id)
       .map((event) => previewRemove('event', event.id));
     await sync.enqueue(addPreviews(buildDelete('calendarSource', source.id), eventRemovals));
-    showToast({ message: `${source.label} removed` });
+    showToast({ message: `${source.label} removed.` });
     onRemoved?.();
   }
 

@@ -12,7 +12,7 @@ import {
   type NudgePreferences,
 } from './candidates';
 
-export const CATCH_UP_WINDOW_MS = millisecondsInDay;
+const CATCH_UP_WINDOW_MS = millisecondsInDay;
 const MAX_SUMMARY_LINES = 5;
 
 /** One notification, and the candidates that it stands for. */
@@ -21,7 +21,7 @@ export interface PlannedNotification {
   candidates: Candidate[];
 }
 
-export interface NotificationPlan {
+interface NotificationPlan {
   /** The earliest `MAX_SCHEDULED_NUDGES` future notifications. */
   scheduled: PlannedNotification[];
   /** What fell due recently and was never scheduled. Null during quiet hours. */

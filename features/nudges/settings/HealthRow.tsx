@@ -23,7 +23,7 @@ export function HealthRow(): ReactElement {
         title={TITLE}
         subtitle={
           isAvailable
-            ? 'Times fitness nudges. Stays on this phone'
+            ? 'For fitness nudges. Stays on this phone'
             : 'This phone has no health data to read'
         }
         leading={<IconBadge icon="walk-outline" tint="pink" />}

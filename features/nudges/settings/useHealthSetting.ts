@@ -5,7 +5,7 @@ import { useSession } from '@/lib/session/SessionContext';
 
 import { readIsHealthEnabled, writeIsHealthEnabled } from '../health/healthSetting';
 
-export interface HealthSetting {
+interface HealthSetting {
   /** False if the phone has no health store. */
   isAvailable: boolean;
   isEnabled: boolean;

@@ -4,7 +4,7 @@ import { useServices } from '@/lib/runtime';
 import { useForegroundEffect } from '@/lib/useForegroundEffect';
 import type { PermissionStatus } from '@/services/permissions';
 
-export interface NotificationPermission {
+interface NotificationPermission {
   /** Undefined until it has been read. */
   status: PermissionStatus | undefined;
   /** Shows the system prompt, or opens system settings once the prompt can no longer be shown. */

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { FormErrorHint } from '@/components/FormErrorHint';
 import {
   Button,
   DiscardGuard,
@@ -11,11 +12,10 @@ import {
   Screen,
   ScreenTitle,
   Switch,
-  Text,
 } from '@/components/ui';
-import { goBack } from '@/lib/navigation';
 import { useServices } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
+import { useFormExit } from '@/lib/useFormExit';
 
 import type { Task, TaskFields } from '../task';
 import { PeopleFields } from './PeopleFields';
@@ -37,7 +37,7 @@ interface TaskFormProps {
 export function TaskForm({ initialFields, stored, onSave }: TaskFormProps): ReactElement {
   const { userId } = useSession();
   const { clock } = useServices();
-  const hasSaved = useRef(false);
+  const { hasSaved, exitForm } = useFormExit();
   const { control, handleSubmit, formState } = useForm<TaskFormValues>({
     defaultValues: getFormValues(initialFields),
     resolver: zodResolver(createTaskFormSchema(stored, () => clock.getNow())),
@@ -46,19 +46,14 @@ export function TaskForm({ initialFields, stored, onSave }: TaskFormProps): Reac
 
   async function saveValues(values: TaskFormValues): Promise<void> {
     await onSave(buildTaskFields(values, stored, clock.getNow()));
-    hasSaved.current = true;
-    goBack();
+    exitForm();
   }
 
   return (
     <Screen
       footer={
         <>
-          {Object.keys(formState.errors).length > 0 && (
-            <Text variant="secondary" color="tint-pink-foreground" className="text-center">
-              Check the marked field above.
-            </Text>
-          )}
+          <FormErrorHint errors={formState.errors} />
           <Button
             size="large"
             label={stored ? 'Save' : 'Add task'}
@@ -87,7 +82,7 @@ export function TaskForm({ initialFields, stored, onSave }: TaskFormProps): Reac
           }
         />
       </RowGroup>
-      <DiscardGuard isDirty={formState.isDirty} hasSaved={() => hasSaved.current} />
+      <DiscardGuard isDirty={formState.isDirty} hasSaved={hasSaved} />
     </Screen>
   );
 }

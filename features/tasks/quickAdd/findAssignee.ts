@@ -5,7 +5,7 @@ export interface NamedPerson {
   name: string;
 }
 
-export interface AssigneeMatch<PersonT> {
+interface AssigneeMatch<PersonT> {
   person: PersonT;
   span: Span;
 }

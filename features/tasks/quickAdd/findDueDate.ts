@@ -4,7 +4,7 @@ import { addDays, addHours, getDaysInMonth, isSameDay, set, startOfHour } from '
 import { DEFAULT_DUE_HOUR } from '../task';
 import type { Span } from './span';
 
-export interface DueDateMatch {
+interface DueDateMatch {
   dueAt: Date;
   spans: Span[];
 }
