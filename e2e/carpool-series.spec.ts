@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createPrivateEvent, deleteSampleSeries, listLegs } from './support/carpools';
+import { createPrivateEvent, deleteSampleSeries, listLegs, getLeg } from './support/carpools';
 import { expect, test } from './support/fixtures';
 
 const MAX_TAP_COUNT = 12;
@@ -59,11 +59,11 @@ test('each driver answers once for all of their dates', async ({ world }) => {
   );
 
   const freeDriver = await world.openPhone('Priya');
-  await freeDriver.getButton('Yes to all').click();
+  await freeDriver.getButton(/^Yes to all: /).click();
   await expect(freeDriver.getText('You’re driving 3 rides. Thank you.')).toBeVisible();
 
   const busyDriver = await world.openPhone('Sam');
-  await busyDriver.getButton('See the dates').click();
+  await busyDriver.getButton(/^See the dates: /).click();
   await expect(busyDriver.getText('There 4:10 PM · you have Haircut')).toBeVisible();
   await busyDriver.getButton('Yes to 2 rides').click();
   await expect(busyDriver.getText('You’re driving 2 rides. Thank you.')).toBeVisible();
@@ -74,4 +74,19 @@ test('each driver answers once for all of their dates', async ({ world }) => {
     ...assignments.slice(1).map(({ driverId }) => driverId),
   ]);
   expect(answeredLegs[0]!.responses[sam.userId]).toBe('declined');
+});
+
+test('a member who joined after the series began is asked with one tap', async ({ world }) => {
+  const dana = await world.getAccount('Dana');
+  const { id: legId, scopeId: circleId } = await getLeg(dana);
+  const { code } = await dana.api.request('post', '/invites', { body: { circleId } });
+  const kim = await world.getAccount('Kim');
+  await kim.api.request('post', '/invites/redeem', { body: { code } });
+  const organizer = await world.openPhone('Dana', `/legs/${legId}`);
+
+  await organizer.getButton('Ask Kim to drive').click();
+
+  await expect(organizer.getButton('Ask Kim to drive')).toBeHidden();
+  const driver = await world.openPhone('Kim');
+  await expect(driver.getButton(/^I’ll drive: Soccer practice/)).toBeVisible();
 });

@@ -57,7 +57,7 @@ test('a busy driver is warned, can drive anyway, and can release the leg', async
   await phone.getButton('Drive anyway').click();
   await expect(getLegCard(phone, 'There')).toContainText('You’re driving');
 
-  await phone.getButton('Release').click();
+  await phone.getButton(/^Release: /).click();
   await phone.getButton('Release the ride').click();
   await expect(getLegCard(phone, 'There')).toContainText('Driver needed');
   await expect.poll(async () => (await getLeg(sam)).status).toBe('open');
@@ -68,12 +68,12 @@ test('a decline can be undone', async ({ world }) => {
   const getResponse = async () => (await getLeg(sam)).responses[sam.userId];
   const phone = await world.openPhone('Sam');
 
-  await phone.getButton('Can’t this time').click();
-  await expect(phone.getButton('I’ll drive')).toBeHidden();
+  await phone.getButton(/^Can’t this time: /).click();
+  await expect(phone.getButton(/^I’ll drive: /)).toBeHidden();
   await expect.poll(getResponse).toBe('declined');
   await phone.getButton('Undo').click();
 
-  await expect(phone.getButton('I’ll drive')).toBeVisible();
+  await expect(phone.getButton(/^I’ll drive: /)).toBeVisible();
   await expect.poll(getResponse).toBe('unanswered');
 });
 

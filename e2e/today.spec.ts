@@ -1,3 +1,4 @@
+import { createPrivateEvent } from './support/carpools';
 import { expect, test } from './support/fixtures';
 
 const OVERLAP_BUTTON = /^Take a look: Leo has two things/;
@@ -63,4 +64,20 @@ test('the offline banner goes when the server is back', async ({ world }) => {
   await world.server.start();
 
   await expect(phone.getText('Offline.')).toBeHidden({ timeout: 60_000 });
+});
+
+test('an event with a carpool says who drives', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+
+  await expect(phone.getButton(/Soccer practice.*No driver there yet · Priya home/)).toBeVisible();
+});
+
+test('a circle is still offered once a calendar exists', async ({ world }) => {
+  const kim = await world.getAccount('Kim');
+  await createPrivateEvent(kim, 'Haircut', '2027-03-09T21:00:00Z', '2027-03-09T22:00:00Z');
+
+  const phone = await world.openPhone('Kim');
+
+  await expect(phone.getButton(/Create a circle/)).toBeVisible();
+  await expect(phone.getButton(/Add your first calendar/)).toBeHidden();
 });

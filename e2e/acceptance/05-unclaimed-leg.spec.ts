@@ -14,7 +14,10 @@ test('an open leg that departs in 20 hours is in the inbox, and one tap claims i
   const card = phone.getButton(/Driver needed.*Soccer practice/i);
   await expect(card).toContainText('Tomorrow 4:10 PM · Sam hasn’t answered yet');
 
-  await phone.getButton('I’ll drive').first().click();
+  await phone
+    .getButton(/^I’ll drive: /)
+    .first()
+    .click();
 
   await expect(phone.getText('You drive')).toBeVisible();
   await expect(card).toBeHidden();

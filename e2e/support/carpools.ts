@@ -29,7 +29,7 @@ export function getLegCard(phone: Phone, label: 'There' | 'Home'): Locator {
 }
 
 export function getLegButton(phone: Phone, label: 'There' | 'Home', name: string): Locator {
-  return getLegCard(phone, label).getByRole('button', { name, exact: true });
+  return getLegCard(phone, label).getByRole('button', { name: `${name}: ` });
 }
 
 export async function chooseMenuAction(phone: Phone, name: string | RegExp): Promise<void> {

@@ -7,6 +7,7 @@ import {
   type Edit,
   type Preview,
 } from '@/lib/sync/edits';
+import type { Row } from '@/lib/sync/entities';
 
 import { groupRides, type Carpool, type Ride } from './rides';
 
@@ -35,6 +36,20 @@ export function buildCancellation(
       }),
     );
   return addPreviews(buildUpdate('carpool', carpool.id, { isCancelled }), previews);
+}
+
+/** Asks `personId` to drive on every upcoming date of the series, or on the single carpool. */
+export function buildCandidateAddition(
+  carpool: Carpool,
+  series: Row<'carpoolSeries'> | undefined,
+  personId: string,
+): Edit {
+  const candidateIds = [...carpool.candidateIds, personId];
+  if (!series) return buildUpdate('carpool', carpool.id, { candidateIds });
+  return addPreviews(
+    buildUpdate('carpoolSeries', series.id, { candidateIds: [...series.candidateIds, personId] }),
+    [previewPatch('carpool', carpool.id, { candidateIds })],
+  );
 }
 
 /** Deletes a single carpool, or every date of a series. */

@@ -30,6 +30,11 @@ export function formatDeparture({ leg, departTime }: Ride, now: Date): string {
   );
 }
 
+/** The accessible name of a button that repeats for each leg: `Release: Soccer, Today 4:10 PM` */
+export function formatActionName(label: string, ride: Ride, now: Date): string {
+  return `${label}: ${ride.carpool.title}, ${formatDeparture(ride, now)}`;
+}
+
 /** Adapts a formatted day for the middle of a sentence. Weekdays and months keep their case. */
 export function lowercaseRelativeDay(text: string): string {
   return text.replace(/^(Yesterday|Today|Tomorrow)/, (day) => day.toLowerCase());
@@ -67,7 +72,7 @@ export function describeDrivers(dateRides: readonly Ride[], people: People): str
   );
 }
 
-export function describeCancellation(carpool: Carpool | undefined): string {
+function describeCancellation(carpool: Carpool | undefined): string {
   if (carpool?.isEventCancelled) return 'Off the calendar';
   if (carpool?.isCancelled) return carpool.seriesId ? 'Skipped' : 'Cancelled';
   return 'Nobody is riding';

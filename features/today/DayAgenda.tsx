@@ -3,8 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Card, ListRow, RowGroup, Section, Text } from '@/components/ui';
 import type { DayItem } from '@/features/calendars/agenda/agenda';
-import { AgendaRow } from '@/features/calendars/agenda/AgendaRow';
+import { useDriverSummary } from '@/features/carpools/useDriverSummary';
 import { formatIsoDate } from '@/utils/formatDate';
+
+import { AgendaRow } from './AgendaRow';
 
 /** The rest of a longer day is in the calendar, whose list is virtualized. */
 const MAX_SHOWN_ITEMS = 20;
@@ -17,6 +19,7 @@ interface DayAgendaProps {
 }
 
 export function DayAgenda({ title, day, items, accessory }: DayAgendaProps): ReactElement {
+  const getDriverSummary = useDriverSummary();
   const hiddenCount = items.length - MAX_SHOWN_ITEMS;
   return (
     <Section title={title} accessory={accessory}>
@@ -27,7 +30,12 @@ export function DayAgenda({ title, day, items, accessory }: DayAgendaProps): Rea
       ) : (
         <RowGroup>
           {items.slice(0, MAX_SHOWN_ITEMS).map((item) => (
-            <AgendaRow key={item.entry.id} item={item} day={day} />
+            <AgendaRow
+              key={item.entry.id}
+              item={item}
+              day={day}
+              driverSummary={getDriverSummary(item.entry)}
+            />
           ))}
           {hiddenCount > 0 && (
             <ListRow

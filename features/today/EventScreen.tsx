@@ -21,6 +21,7 @@ import { EntryRow, useDismissOverlap } from '@/features/calendars/agenda/Overlap
 import { formatOverlapTitle } from '@/features/calendars/agenda/overlapWording';
 import { useAgenda, useAgendaInput } from '@/features/calendars/agenda/useAgenda';
 import { EventPeopleField } from '@/features/calendars/EventPeopleField';
+import { RepeatEndRow } from '@/features/calendars/events/RepeatEndRow';
 import { SourceBadge } from '@/features/calendars/sources/SourceBadge';
 import { EventCarpoolSection } from '@/features/carpools/EventCarpoolSection';
 import { useDrives } from '@/features/carpools/useDrives';
@@ -42,6 +43,7 @@ export function EventScreen(): ReactElement {
 
   const range = getEventRange(event);
   const isEditable = source.type === 'manual';
+  const isRecurring = event.originalStart !== null;
   const audience = circle ? `Shared with ${circle.name}` : 'Only you see it';
 
   return (
@@ -60,9 +62,10 @@ export function EventScreen(): ReactElement {
       <RowGroup>
         <ListRow
           title={formatEntryTime({ ...range, allDay: event.allDay }, now)}
-          subtitle={event.originalStart !== null ? 'Repeats' : undefined}
+          subtitle={isRecurring && !isEditable ? 'Repeats' : undefined}
           leading={<IconBadge icon="time-outline" />}
         />
+        {isRecurring && isEditable && <RepeatEndRow event={event} />}
         {event.location ? (
           <ListRow
             title={event.location}
@@ -73,6 +76,8 @@ export function EventScreen(): ReactElement {
           title={source.label}
           subtitle={audience}
           leading={<SourceBadge source={source} />}
+          hasChevron
+          onPress={() => router.push(`/calendars/${source.id}`)}
         />
       </RowGroup>
       <EventOverlaps event={event} />

@@ -16,15 +16,18 @@ import {
   useColors,
 } from '@/components/ui';
 import { getDayRange, listDayItems } from '@/features/calendars/agenda/agenda';
-import { AgendaRow } from '@/features/calendars/agenda/AgendaRow';
 import { MonthGrid } from '@/features/calendars/agenda/MonthGrid';
 import { filterAgendaByPerson, markDays } from '@/features/calendars/agenda/monthMarks';
 import { useAgenda, useAgendaInput } from '@/features/calendars/agenda/useAgenda';
+import { useDriverSummary } from '@/features/carpools/useDriverSummary';
 import { useDrives } from '@/features/carpools/useDrives';
 import { usePeople } from '@/features/people/usePeople';
 import { useNow } from '@/lib/runtime';
 import { useProfile } from '@/lib/sync/hooks';
 import { formatDate, formatIsoDate, formatLongDate } from '@/utils/formatDate';
+
+import { AgendaRow } from './AgendaRow';
+import { MonthPager } from './MonthPager';
 
 const EVERYONE = '';
 /** A month's grid shows up to six days of each neighboring month. */
@@ -36,6 +39,7 @@ export function MonthScreen(): ReactElement {
   const { id: userId } = useProfile();
   const { primary } = useColors();
   const people = usePeople();
+  const getDriverSummary = useDriverSummary();
   const requestedDay = parseISO(useLocalSearchParams<{ date?: string }>().date ?? '');
   const [selectedDay, setSelectedDay] = useState(isValid(requestedDay) ? requestedDay : now);
   const [personId, setPersonId] = useState(EVERYONE);
@@ -67,10 +71,7 @@ export function MonthScreen(): ReactElement {
 
   const header = (
     <View className="gap-2.5 pb-2.5">
-      <ScreenTitle
-        title={formatDate(selectedDay, { month: 'long', year: 'numeric' })}
-        accessory={<TextButton label="Today" onPress={() => setSelectedDay(now)} />}
-      />
+      <ScreenTitle title={formatDate(selectedDay, { month: 'long', year: 'numeric' })} />
       {people.size > 1 && personOptions.length > 0 && (
         <ChoiceChips
           label="Whose events"
@@ -105,17 +106,9 @@ export function MonthScreen(): ReactElement {
     <ListScreen
       topBar={
         <>
-          <IconButton
-            variant="plain"
-            icon="arrow-back"
-            label="Previous month"
-            onPress={() => showMonth(addMonths(selectedDay, -1))}
-          />
-          <IconButton
-            variant="plain"
-            icon="arrow-forward"
-            label="Next month"
-            onPress={() => showMonth(addMonths(selectedDay, 1))}
+          <MonthPager
+            onMove={(monthCount) => showMonth(addMonths(selectedDay, monthCount))}
+            onReset={() => setSelectedDay(now)}
           />
           <IconButton
             icon="layers-outline"
@@ -134,7 +127,7 @@ export function MonthScreen(): ReactElement {
       keyExtractor={({ entry }) => entry.id}
       renderItem={({ item, index }) => (
         <RowGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-          <AgendaRow item={item} day={selectedDay} />
+          <AgendaRow item={item} day={selectedDay} driverSummary={getDriverSummary(item.entry)} />
         </RowGroupItem>
       )}
     />

@@ -27,6 +27,7 @@ export function TodayScreen(): ReactElement {
   const hasCalendar = useTable('calendarSource').size > 0;
   const hasCircle = useTable('circle').size > 0;
 
+  const stepCount = Number(!hasCalendar) + Number(!hasCircle);
   const tomorrow = addDays(now, 1);
   const hasAgenda = hasCalendar || agenda.entries.length > 0;
 
@@ -40,7 +41,7 @@ export function TodayScreen(): ReactElement {
       {countInboxItems(inbox) > 0 ? (
         <InboxSection inbox={inbox} />
       ) : (
-        <AllClear isFirstRun={!hasAgenda} stepCount={Number(!hasCalendar) + Number(!hasCircle)} />
+        <AllClear isFirstRun={!hasAgenda} stepCount={stepCount} />
       )}
       {hasAgenda && (
         <>
@@ -57,7 +58,7 @@ export function TodayScreen(): ReactElement {
           />
         </>
       )}
-      {!hasCalendar && <FirstSteps hasCircle={hasCircle} />}
+      {stepCount > 0 && <FirstSteps hasCalendar={hasCalendar} hasCircle={hasCircle} />}
       {hasCalendar && (
         <Button
           variant="ghost"
@@ -93,16 +94,23 @@ function AllClear({
   );
 }
 
-function FirstSteps({ hasCircle }: { hasCircle: boolean }): ReactElement {
+interface FirstStepsProps {
+  hasCalendar: boolean;
+  hasCircle: boolean;
+}
+
+function FirstSteps({ hasCalendar, hasCircle }: FirstStepsProps): ReactElement {
   return (
     <View className="gap-2.5">
-      <ActionCard
-        icon="calendar-outline"
-        tint="green"
-        title="Add your first calendar"
-        description="From this phone, school or a team"
-        onPress={() => router.push('/calendars')}
-      />
+      {!hasCalendar && (
+        <ActionCard
+          icon="calendar-outline"
+          tint="green"
+          title="Add your first calendar"
+          description="From this phone, school or a team"
+          onPress={() => router.push('/calendars')}
+        />
+      )}
       {!hasCircle && (
         <ActionCard
           icon="people-outline"

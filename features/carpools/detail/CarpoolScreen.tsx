@@ -23,11 +23,12 @@ import { CarpoolDateRow } from '../CarpoolDateRow';
 import { GuestDriversSection } from '../guests/GuestDriversSection';
 import { SeasonRequestCard } from '../inbox/SeasonRequestCard';
 import { LegCard } from '../legs/LegCard';
-import { groupRides, isAwaitingAnswer, type Carpool } from '../rides';
+import { groupRides, isAwaitingAnswer, isDriverNeeded, type Carpool } from '../rides';
 import { isUnassigned } from '../turns';
 import { useCarpoolPermissions } from '../useCarpoolPermissions';
 import { useGroupRides } from '../useRides';
 import { formatEventStart, formatGroupLabel } from '../wording';
+import { MoreDriversSection } from './MoreDriversSection';
 
 export function CarpoolScreen(): ReactElement {
   const carpool = useRow('carpool', useLocalSearchParams<{ id: string }>().id);
@@ -58,7 +59,10 @@ function CarpoolDetails({ carpool }: { carpool: Carpool }): ReactElement {
     isAwaitingAnswer(ride, userId, now),
   );
   const unassignedCount = seriesRides.filter((ride) => isUnassigned(ride, now)).length;
-  const canShareOut = canOrganize && carpool.seriesId !== null && unassignedCount > 1;
+  const hasOtherCandidates = carpool.candidateIds.some((id) => id !== userId);
+  const canAddDrivers = canOrganize && seriesRides.some((ride) => isDriverNeeded(ride, now));
+  const canShareOut =
+    canOrganize && hasOtherCandidates && carpool.seriesId !== null && unassignedCount > 1;
   const shareOutCard = canShareOut && (
     <ActionCard
       icon="shuffle-outline"
@@ -98,6 +102,7 @@ function CarpoolDetails({ carpool }: { carpool: Carpool }): ReactElement {
           ))}
         {!isNewSeries && shareOutCard}
       </View>
+      {canAddDrivers && <MoreDriversSection carpool={carpool} />}
       <GuestDriversSection carpool={carpool} />
       {laterDates.length > 0 && <Section title="Next weeks" />}
     </View>

@@ -1,14 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, DiscardGuard, MissingScreen, Screen, ScreenTitle, Text } from '@/components/ui';
-import { goBack } from '@/lib/navigation';
+import { FormErrorHint } from '@/components/FormErrorHint';
+import { Button, DiscardGuard, MissingScreen, Screen, ScreenTitle } from '@/components/ui';
 import { useNow, useServices } from '@/lib/runtime';
 import type { Row } from '@/lib/sync/entities';
 import { useRow, useRows, useSync } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast';
+import { useFormExit } from '@/lib/useFormExit';
 
 import { buildDateUpdates, buildSeriesUpdates, getDateValues, getSeriesValues } from './formEdits';
 import { LegFields } from './LegFields';
@@ -38,7 +39,7 @@ function EditForm({
   const now = useNow();
   const legs = useRows('leg').filter((leg) => leg.carpoolId === carpool.id);
   const upcomingLegs = legs.filter((leg) => new Date(leg.departAt) > now);
-  const hasSaved = useRef(false);
+  const { hasSaved, exitForm } = useFormExit();
   const [initialValues] = useState(() =>
     series ? getSeriesValues(series, carpool) : getDateValues(carpool, legs),
   );
@@ -63,8 +64,7 @@ function EditForm({
     if ((series || addsLeg) && edits.length > 0 && sync.status.getState().isOffline) {
       showToast({ message: 'Saved. The rides update once you’re online.' });
     }
-    hasSaved.current = true;
-    goBack();
+    exitForm();
   }
 
   const dateTitle = carpool.seriesId ? 'Change this date' : 'Edit carpool';
@@ -72,11 +72,7 @@ function EditForm({
     <Screen
       footer={
         <>
-          {Object.keys(formState.errors).length > 0 && (
-            <Text variant="secondary" color="tint-pink-foreground" className="text-center">
-              Check the marked field above.
-            </Text>
-          )}
+          <FormErrorHint errors={formState.errors} />
           <Button size="large" label="Save" onPress={() => handleSubmit(saveValues)()} />
         </>
       }
@@ -101,7 +97,7 @@ function EditForm({
             : 'If a ride moves by over 30 minutes, its driver is asked again.'
         }
       />
-      <DiscardGuard isDirty={formState.isDirty} hasSaved={() => hasSaved.current} />
+      <DiscardGuard isDirty={formState.isDirty} hasSaved={hasSaved} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -19,6 +19,7 @@ import { usePeople } from '@/features/people/usePeople';
 import { useNow, useServices } from '@/lib/runtime';
 import type { Row } from '@/lib/sync/entities';
 import { useProfile, useRow, useRows, useSync } from '@/lib/sync/hooks';
+import { useFormExit } from '@/lib/useFormExit';
 import { generateId } from '@/utils/generateId';
 
 import { getEventTimes } from './departures';
@@ -49,7 +50,7 @@ export function NewCarpoolSteps({ event, onChangeEvent }: NewCarpoolStepsProps):
   const source = useRow('calendarSource', event.sourceId);
   const [stepIndex, setStepIndex] = useState(0);
   const [isSeries, setIsSeries] = useState(false);
-  const hasSaved = useRef(false);
+  const { hasSaved, exitForm } = useFormExit();
 
   const times = getEventTimes(event);
   const occurrenceTimes = useMemo(() => listOccurrenceTimes(event, events), [event, events]);
@@ -98,8 +99,7 @@ export function NewCarpoolSteps({ event, onChangeEvent }: NewCarpoolStepsProps):
     await sync.enqueue(
       buildCarpoolCreation(values, { carpoolId, seriesId, event, organizer, generateId }),
     );
-    hasSaved.current = true;
-    router.replace(`/carpools/${carpoolId}`);
+    exitForm(() => router.replace(`/carpools/${carpoolId}`));
   }
 
   return (
@@ -167,7 +167,7 @@ export function NewCarpoolSteps({ event, onChangeEvent }: NewCarpoolStepsProps):
           </>
         )}
       </StepScreen>
-      <DiscardGuard isDirty={formState.isDirty} hasSaved={() => hasSaved.current} />
+      <DiscardGuard isDirty={formState.isDirty} hasSaved={hasSaved} />
     </>
   );
 }
@@ -209,7 +209,7 @@ function SchedulePreview({
 }): ReactElement {
   const people = usePeople();
   const now = useNow();
-  const values = useWatch({ control }) as RideValues;
+  const values = useWatch({ control, compute: (current: RideValues) => current });
   return (
     <Card tint="green">
       <Text aria-live="polite">{describeSchedule(values, startTimes, people, now)}</Text>

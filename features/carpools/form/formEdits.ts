@@ -15,7 +15,7 @@ import { listLegDirections, type Carpool, type Leg } from '../rides';
 
 type Series = Row<'carpoolSeries'>;
 
-export interface CarpoolCreation {
+interface CarpoolCreation {
   carpoolId: string;
   seriesId: string | null;
   event: Row<'event'>;

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { InboxCard } from '@/components/InboxCard';
-import { Button } from '@/components/ui';
 import { PersonAvatars } from '@/features/people/PersonAvatars';
 import { usePeople } from '@/features/people/usePeople';
 import { useNow } from '@/lib/runtime';
@@ -12,8 +11,11 @@ import { joinDetails } from '@/utils/text';
 
 import { declineLeg, releaseLeg } from '../legs/answerLeg';
 import { ClaimButton } from '../legs/ClaimButton';
+import { LegButton } from '../legs/LegButton';
 import { describePendingClaim } from '../legs/legWording';
 import { getCarpoolHref, isClaimPending, type Ride } from '../rides';
+import { useCarpoolPermissions } from '../useCarpoolPermissions';
+import { useUnaskedPeople } from '../useUnaskedPeople';
 import { describeAnswers, formatDeparture } from '../wording';
 
 export function OpenRideCard({ ride }: { ride: Ride }): ReactElement {
@@ -23,6 +25,11 @@ export function OpenRideCard({ ride }: { ride: Ride }): ReactElement {
   const people = usePeople();
   const isOffline = useSyncStatus((status) => status.isOffline);
   const isPending = isClaimPending(leg, session.userId);
+  const { canOrganize } = useCarpoolPermissions(carpool);
+  const unaskedPeople = useUnaskedPeople(carpool);
+  const canAskMore = canOrganize && carpool.kind === 'carpool' && unaskedPeople.length > 0;
+  const answers =
+    describeAnswers(ride, people, session.userId) ?? (canAskMore && 'Open it to ask more drivers');
   const openRide = (): void => router.push(getCarpoolHref(carpool));
 
   return (
@@ -33,24 +40,30 @@ export function OpenRideCard({ ride }: { ride: Ride }): ReactElement {
       title={carpool.title}
       detail={joinDetails(
         formatDeparture(ride, now),
-        isPending ? describePendingClaim(isOffline) : describeAnswers(ride, people, session.userId),
+        isPending ? describePendingClaim(isOffline) : answers,
       )}
       accessory={<PersonAvatars personIds={leg.riderIds} />}
       onPress={openRide}
     >
       {isPending ? (
-        <Button variant="surface" label="Take it back" onPress={() => releaseLeg(session, leg)} />
+        <LegButton
+          ride={ride}
+          variant="surface"
+          label="Take it back"
+          onPress={() => releaseLeg(session, leg)}
+        />
       ) : (
         <ClaimButton ride={ride} />
       )}
       {leg.responses[session.userId] === 'unanswered' ? (
-        <Button
+        <LegButton
+          ride={ride}
           variant="surface"
           label="Can’t this time"
           onPress={() => declineLeg(session, leg)}
         />
       ) : (
-        <Button variant="surface" label="Take a look" onPress={openRide} />
+        <LegButton ride={ride} variant="surface" label="Take a look" onPress={openRide} />
       )}
     </InboxCard>
   );

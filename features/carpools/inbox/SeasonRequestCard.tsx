@@ -35,10 +35,17 @@ export function SeasonRequestCard({ rides }: { rides: [Ride, ...Ride[]] }): Reac
       accessory={<PersonAvatars personIds={carpool.riderIds} />}
       onPress={openRequest}
     >
-      {busyCount === 0 && <Button label="Yes to all" onPress={() => claimRides(session, rides)} />}
+      {busyCount === 0 && (
+        <Button
+          label="Yes to all"
+          accessibilityLabel={`Yes to all: ${carpool.title}`}
+          onPress={() => claimRides(session, rides)}
+        />
+      )}
       <Button
         variant={busyCount === 0 ? 'surface' : 'primary'}
         label="See the dates"
+        accessibilityLabel={`See the dates: ${carpool.title}`}
         onPress={openRequest}
       />
     </InboxCard>

@@ -5,7 +5,7 @@ import { getGroupId, groupRides, isAwaitingAnswer, isDriverNeeded, type Ride } f
 
 const INBOX_WINDOW_MS = 72 * 60 * 60_000;
 
-export interface RideDecisions {
+interface RideDecisions {
   /** Driverless legs, soonest first. */
   openRides: Ride[];
   /** For each series, the two or more legs that the user was asked to drive. */

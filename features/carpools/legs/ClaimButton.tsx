@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ConfirmSheet } from '@/components/ui';
+import { ConfirmSheet } from '@/components/ui';
 import { useSession } from '@/lib/session/SessionContext';
 import { formatList } from '@/utils/text';
 
 import { claimLeg } from './answerLeg';
 import type { Ride } from '../rides';
 import { useBusyLookup } from '../useBusyLookup';
+import { LegButton } from './LegButton';
 
 /** Claims in one tap, unless the user's own calendar is busy at that time. */
 export function ClaimButton({ ride }: { ride: Ride }): ReactElement {
@@ -24,7 +25,7 @@ export function ClaimButton({ ride }: { ride: Ride }): ReactElement {
 
   return (
     <>
-      <Button label="I’ll drive" onPress={claimOrWarn} />
+      <LegButton ride={ride} label="I’ll drive" onPress={claimOrWarn} />
       <ConfirmSheet
         isOpen={isWarningOpen}
         onClose={() => setIsWarningOpen(false)}

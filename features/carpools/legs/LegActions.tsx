@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ButtonRow, ConfirmSheet } from '@/components/ui';
+import { ButtonRow, ConfirmSheet } from '@/components/ui';
 import { useNow } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 
 import { declineLeg, releaseLeg } from './answerLeg';
 import { ClaimButton } from './ClaimButton';
 import { isClaimPending, isUpcoming, type Ride } from '../rides';
+import { LegButton } from './LegButton';
 
 /** The user's own answers to a leg. Renders nothing once it has left or someone else drives. */
 export function LegActions({ ride }: { ride: Ride }): ReactElement | null {
@@ -23,14 +24,16 @@ export function LegActions({ ride }: { ride: Ride }): ReactElement | null {
     <>
       <ButtonRow>
         {isDriver && (
-          <Button
+          <LegButton
+            ride={ride}
             variant="secondary"
             label="Release"
             onPress={() => setIsConfirmingRelease(true)}
           />
         )}
         {isPending && (
-          <Button
+          <LegButton
+            ride={ride}
             variant="secondary"
             label="Take it back"
             onPress={() => releaseLeg(session, leg)}
@@ -38,7 +41,8 @@ export function LegActions({ ride }: { ride: Ride }): ReactElement | null {
         )}
         {!isDriver && !isPending && <ClaimButton ride={ride} />}
         {!isDriver && leg.responses[userId] === 'unanswered' && (
-          <Button
+          <LegButton
+            ride={ride}
             variant="secondary"
             label="Can’t this time"
             onPress={() => declineLeg(session, leg)}

@@ -14,7 +14,7 @@ function StoredLegCards() {
 async function claimOffline() {
   const { carpool, leg } = buildRide(30, {}, { candidateIds: [USER_ID] });
   const { session } = await renderSignedIn(<StoredLegCards />, { carpool: [carpool], leg: [leg] });
-  fireEvent.press(await screen.findByRole('button', { name: 'I’ll drive' }));
+  fireEvent.press(await screen.findByRole('button', { name: /^I’ll drive: / }));
   await screen.findByText('Pending');
   return { leg, session };
 }
@@ -30,7 +30,7 @@ test('an offline claim is queued with the departure that the user saw', async ()
 test('a pending claim can be taken back', async () => {
   await claimOffline();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Take it back' }));
+  fireEvent.press(screen.getByRole('button', { name: /^Take it back: / }));
 
   expect(await screen.findByText('Driver needed')).toBeOnTheScreen();
 });

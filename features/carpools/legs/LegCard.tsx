@@ -14,7 +14,7 @@ import { LegStatusBadge } from './LegStatusBadge';
 import { RidersSheet } from './RidersSheet';
 import type { Ride } from '../rides';
 import { useCarpoolPermissions } from '../useCarpoolPermissions';
-import { DIRECTION_LABELS, formatNames, lowercaseRelativeDay } from '../wording';
+import { DIRECTION_LABELS, formatActionName, formatNames, lowercaseRelativeDay } from '../wording';
 
 /** One leg of a carpool or shuttle: its departure, status, answers and the user's actions. */
 export function LegCard({ ride }: { ride: Ride }): ReactElement {
@@ -56,7 +56,11 @@ export function LegCard({ ride }: { ride: Ride }): ReactElement {
                 {details || formatNames(people, leg.riderIds)}
               </Text>
               {canEditRiders && (
-                <TextButton label="Riders" onPress={() => setIsEditingRiders(true)} />
+                <TextButton
+                  label="Riders"
+                  accessibilityLabel={formatActionName('Riders', ride, now)}
+                  onPress={() => setIsEditingRiders(true)}
+                />
               )}
             </View>
           )}

@@ -3,7 +3,7 @@ import { addPreviews, buildCommand, previewPatch, type Edit, type Preview } from
 
 import type { Leg, Ride } from '../rides';
 
-export type LegAction = Schemas['LegAction'];
+type LegAction = Schemas['LegAction'];
 
 const RESPONSES = {
   claim: 'accepted',

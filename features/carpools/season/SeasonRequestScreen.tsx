@@ -5,12 +5,10 @@ import { View } from 'react-native';
 import {
   Button,
   Checkbox,
-  EmptyState,
   ListRow,
   ListScreen,
   MissingScreen,
   RowGroupItem,
-  Screen,
   ScreenTitle,
   Text,
 } from '@/components/ui';
@@ -28,6 +26,7 @@ import { isAwaitingAnswer, type Carpool, type Ride } from '../rides';
 import { useBusyLookup } from '../useBusyLookup';
 import { useGroupRides } from '../useRides';
 import { formatRideDate } from '../wording';
+import { NoRidesLeft } from './NoRidesLeft';
 
 /** Answers every leg of a series that the user was asked to drive, in one step. */
 export function SeasonRequestScreen(): ReactElement {
@@ -69,17 +68,7 @@ function RequestedRides({ carpool }: { carpool: Carpool }): ReactElement {
   }
 
   if (items.length === 0) {
-    return (
-      <Screen>
-        <EmptyState
-          icon="checkmark-done-outline"
-          title="All answered"
-          message="None of these rides is waiting on you."
-        >
-          <Button label="Go back" onPress={goBack} />
-        </EmptyState>
-      </Screen>
-    );
+    return <NoRidesLeft title="All answered" message="None of these rides is waiting on you." />;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -7,22 +7,20 @@ import {
   Button,
   Card,
   DiscardGuard,
-  EmptyState,
   ListRow,
   ListScreen,
   MissingScreen,
   RowGroupItem,
-  Screen,
   ScreenTitle,
   Text,
 } from '@/components/ui';
 import type { People } from '@/features/people/people';
 import { usePeople } from '@/features/people/usePeople';
-import { goBack } from '@/lib/navigation';
 import { useNow } from '@/lib/runtime';
 import { useSession } from '@/lib/session/SessionContext';
 import { useRow } from '@/lib/sync/hooks';
 import { showToast } from '@/lib/toast';
+import { useFormExit } from '@/lib/useFormExit';
 import { formatCount } from '@/utils/text';
 
 import { buildShareOut } from './buildShareOut';
@@ -33,6 +31,7 @@ import { isUnassigned, planRotation, type Assignment } from '../turns';
 import { useBusyLookup } from '../useBusyLookup';
 import { useGroupRides } from '../useRides';
 import { formatNames, formatRideDate, getPersonName } from '../wording';
+import { NoRidesLeft } from './NoRidesLeft';
 
 export function ShareOutScreen(): ReactElement {
   const carpool = useRow('carpool', useLocalSearchParams<{ id: string }>().id);
@@ -69,7 +68,7 @@ function RotationPreview({ carpool }: { carpool: Carpool }): ReactElement {
   const [chosenIds, setChosenIds] = useState<Record<string, string | null>>({});
   const [editedRide, setEditedRide] = useState<Ride | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const hasSaved = useRef(false);
+  const { hasSaved, exitForm } = useFormExit();
 
   const plannedIds = useMemo(() => {
     const isBusy = (personId: string, ride: Ride): boolean =>
@@ -92,8 +91,7 @@ function RotationPreview({ carpool }: { carpool: Carpool }): ReactElement {
     showToast({
       message: isOffline ? 'Saved. It goes out once you’re online.' : 'The season is shared out.',
     });
-    hasSaved.current = true;
-    goBack();
+    exitForm();
   }
 
   function renderRide({ item: ride, index }: { item: Ride; index: number }): ReactElement {
@@ -122,15 +120,10 @@ function RotationPreview({ carpool }: { carpool: Carpool }): ReactElement {
 
   if (openRides.length === 0) {
     return (
-      <Screen>
-        <EmptyState
-          icon="checkmark-done-outline"
-          title="All shared out"
-          message="Every ride has a driver, or someone has been asked."
-        >
-          <Button label="Go back" onPress={goBack} />
-        </EmptyState>
-      </Screen>
+      <NoRidesLeft
+        title="All shared out"
+        message="Every ride has a driver, or someone has been asked."
+      />
     );
   }
 
@@ -167,7 +160,7 @@ function RotationPreview({ carpool }: { carpool: Carpool }): ReactElement {
           onChange={(driverId) => setChosenIds({ ...chosenIds, [editedRide.leg.id]: driverId })}
         />
       )}
-      <DiscardGuard isDirty={Object.keys(chosenIds).length > 0} hasSaved={() => hasSaved.current} />
+      <DiscardGuard isDirty={Object.keys(chosenIds).length > 0} hasSaved={hasSaved} />
     </>
   );
 }
