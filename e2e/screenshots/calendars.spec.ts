@@ -70,6 +70,10 @@ test('the event form', async ({ world }) => {
   await phone.getField('Title').fill('Swim lesson');
   await phone.getControl('radio', 'Every week').click();
   await captureScreen(phone.page, 'event-new', 1100);
+  await phone.getField('Title').clear();
+  await phone.pickDateOrTime('End time', '08:00');
+  await phone.getButton('Add event').click();
+  await captureScreen(phone.page, 'event-new-errors');
 
   const events = await (await world.getAccount('Dana')).listRows('event');
   await phone.launch(`/events/${events.find(({ title }) => title === 'Piano')?.id}/edit`);

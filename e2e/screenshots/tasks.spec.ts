@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { addLongTasks } from './longContent';
 
 test('the task list, a task and its sheets', async ({ world }) => {
   const phone = await world.openPhone('Dana', '/organize');
@@ -48,4 +49,31 @@ test('empty states, form errors and quiet hours', async ({ world }) => {
 
   await phone.launch('/quiet-hours');
   await captureScreen(page, 'quiet-hours');
+});
+
+test('200 tasks with long names, offline', async ({ world }) => {
+  await addLongTasks(await world.getAccount('Kim'));
+  await world.advanceClock({ hours: 3 });
+  const phone = await world.openPhone('Kim');
+  await captureScreen(phone.page, 'today-collapsed');
+  await phone.getButton(/^Show them/).click();
+  await captureScreen(phone.page, 'today-expanded');
+
+  await phone.launch('/organize');
+  await phone.setConnected(false);
+  await captureScreen(phone.page, 'tasks-full');
+  await phone.getButton(/coast, 1 /).click();
+  await captureScreen(phone.page, 'task-long');
+});
+
+test('a done task', async ({ world }) => {
+  const kim = await world.getAccount('Kim');
+  await kim.mutate('task', 'create', { scopeId: kim.userId, title: 'Return the library books' });
+  const phone = await world.openPhone('Kim', '/organize');
+  await phone.grantNotifications();
+  await phone.getControl('checkbox', 'Return the library books').click();
+  await phone.getButton('Show done tasks').click();
+  await captureScreen(phone.page, 'tasks-all-done');
+  await phone.getButton(/^Return the library books/).click();
+  await captureScreen(phone.page, 'task-done');
 });

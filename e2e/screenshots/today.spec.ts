@@ -1,5 +1,8 @@
+import { addLinkSource } from '../support/calendars';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { captureSheet } from './captureSheet';
+import { addLongEvents } from './longContent';
 
 test('Today, its overlap and an event', async ({ world }) => {
   const phone = await world.openPhone('Dana');
@@ -10,6 +13,18 @@ test('Today, its overlap and an event', async ({ world }) => {
 
   await phone.getButton(/^Dentist/).click();
   await captureScreen(phone.page, 'event');
+
+  await phone.launch();
+  await phone.getButton(/Soccer practice.*Riverside U10/).click();
+  await captureScreen(phone.page, 'event-with-carpool');
+
+  await phone.launch();
+  await phone.getButton(/Piano/).click();
+  await phone.getButton(/^Who’s going/).click();
+  await captureSheet(phone.page, 'event-people');
+  await phone.getButton(/Every week/).click();
+  await phone.pickDateOrTime('Until', '2027-06-15');
+  await captureScreen(phone.page, 'event-repeat-end');
 });
 
 test('Today on the first run', async ({ world }) => {
@@ -37,4 +52,23 @@ test('the empty month', async ({ world }) => {
 test('a missing record', async ({ world }) => {
   const phone = await world.openPhone('Kim', '/events/missing');
   await captureScreen(phone.page, 'missing-record');
+});
+
+test('a full day with long names and a failing calendar', async ({ world }) => {
+  const kim = await world.getAccount('Kim');
+  await addLongEvents(kim);
+  await addLinkSource(kim, 'Swim team', `${world.server.url}/dev/feeds/failures/not-found.ics`);
+  const phone = await world.openPhone('Kim');
+  await expect(phone.getButton('See why')).toBeVisible();
+  await captureScreen(phone.page, 'today-full', 1200);
+
+  await phone.launch('/calendar');
+  await captureScreen(phone.page, 'month-full');
+  await phone.getButton(/, part 2 /).click();
+  await captureScreen(phone.page, 'event-long', 1200);
+  await phone.getButton(/Saint Bartholomew.*Only you/).click();
+  await captureScreen(phone.page, 'calendar-source-long');
+  await phone.launch('/calendars');
+  await phone.setConnected(false);
+  await captureScreen(phone.page, 'calendars-offline');
 });
