@@ -1,4 +1,4 @@
-import { addLinkSource, test } from './support/calendars';
+import { addLinkSource, buildFeed, test } from './support/calendars';
 import { expect } from './support/fixtures';
 
 const EXPECTED_CAUSES = {
@@ -93,5 +93,15 @@ test('a revoked permission names its cause, and leads to system settings', async
 
   await expect(phone.getText(/isn’t allowed to read the phone’s calendars/)).toBeVisible();
   await phone.getButton('Reconnect Work').click();
-  await expect(phone.getButton('Open Settings')).toBeVisible();
+  await expect(phone.getButton('Open settings')).toBeVisible();
+});
+
+test('events that exceed the upload limit name it', async ({ world, feed }) => {
+  const titles = Array.from({ length: 4000 }, (_, index) => `${index} ${'練'.repeat(190)}`);
+  feed.body = buildFeed(Object.fromEntries(titles.map((title) => [title, '20270310T130000Z'])));
+  await addLinkSource(await world.getAccount('Kim'), 'Swim team', feed.url);
+
+  const phone = await world.openPhone('Kim', '/calendars');
+
+  await expect(phone.getText(/more than the limit of 4 MB/)).toBeVisible();
 });

@@ -8,6 +8,7 @@ test('sources', async ({ world }) => {
   const url = `${world.server.url}/dev/feeds/failures/html-page.ics`;
   await dana.mutate('calendarConnection', 'update', { url }, soccerId);
   const phone = await world.openPhone('Dana', '/calendars');
+  await phone.page.evaluate(() => window.porchlightDev.adoptDeviceCalendars());
   await phone.getButton('Sync calendars').click();
   await expect(phone.getButton('Reconnect Riverside U10')).toBeVisible();
   await captureScreen(phone.page, 'calendars');
@@ -34,7 +35,6 @@ test('sources', async ({ world }) => {
   await phone.launch('/calendars');
   await phone.getButton(/^Work/).click();
   await phone.getButton(/^Reconnect/).click();
-  await phone.getButton('Continue').click();
   await captureScreen(phone.page, 'calendar-reconnect-device');
 
   const sam = await world.openPhone('Sam', `/calendars/${soccerId}`);

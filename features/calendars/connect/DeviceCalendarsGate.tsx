@@ -27,8 +27,9 @@ export function DeviceCalendarsGate({ title, children }: DeviceCalendarsGateProp
     },
     denied: {
       title: 'Calendar access is off',
-      message: 'Allow full calendar access in Settings, then come back. A link works without it.',
-      action: { label: 'Open Settings', onPress: () => systemSettings.openAppSettings() },
+      message:
+        'Allow full calendar access in your phone’s settings, then come back. A link works without it.',
+      action: { label: 'Open settings', onPress: () => systemSettings.openAppSettings() },
     },
     granted: {
       title: 'No calendars on this phone',

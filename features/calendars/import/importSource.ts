@@ -11,6 +11,8 @@ import { readSource, type ImportServices } from './readSource';
 import { retryIfInterrupted } from './retryIfInterrupted';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
+/** The refusal codes that are also a source's error cause. */
+const LIMIT_CAUSES = ['body_too_large', 'too_many_occurrences', 'user_occurrence_limit'] as const;
 
 export interface ImportTarget {
   source: Row<'calendarSource'>;
@@ -68,7 +70,6 @@ export async function importSource(
 function findReportableCause(error: unknown): SourceErrorCause | null {
   if (error instanceof NetworkError) return null;
   if (!(error instanceof ApiError)) return getSourceErrorCause(error);
-  const { code } = error.body;
-  if (code === 'too_many_occurrences' || code === 'user_occurrence_limit') return code;
-  return error.status === 413 || error.status === 422 ? 'unknown' : null;
+  const limitCause = LIMIT_CAUSES.find((cause) => cause === error.body.code);
+  return limitCause ?? (error.status === 422 ? 'unknown' : null);
 }
