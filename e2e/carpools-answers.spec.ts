@@ -82,8 +82,8 @@ test('a nudged candidate claims from the notification', async ({ world }) => {
   const candidate = await world.openPhone('Sam');
   await candidate.grantNotifications();
 
-  await organizer.getButton('Nudge Sam').click();
-  await expect(organizer.getButton('Nudge Sam')).toBeHidden();
+  await organizer.getButton(/^Nudge Sam: /).click();
+  await expect(organizer.getButton(/^Nudge Sam: /)).toBeHidden();
   const findNudge = async () =>
     (await candidate.listDeliveredNudges()).find(({ category }) => category === 'drive');
   await expect.poll(findNudge).toBeDefined();

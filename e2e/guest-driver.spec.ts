@@ -91,7 +91,7 @@ test('markup in a title stays text on the page, in the email and in the feed', a
 
   await page.getByLabel('Email address').fill('rosa@example.com');
   await page.getByRole('button', { name: 'Email me' }).click();
-  await organizer.getButton('Nudge Rosa').click();
+  await organizer.getButton(/^Nudge Rosa: /).click();
   await organizer.synchronize();
   await world.advanceClock({ minutes: 1 });
   await expect.poll(() => world.readEmails('rosa@example.com')).toHaveLength(1);

@@ -81,3 +81,9 @@ test('a circle is still offered once a calendar exists', async ({ world }) => {
   await expect(phone.getButton(/Create a circle/)).toBeVisible();
   await expect(phone.getButton(/Add your first calendar/)).toBeHidden();
 });
+
+test('a guardian without the event sees their rider’s leg', async ({ world }) => {
+  const phone = await world.openPhone('Priya');
+
+  await expect(phone.getButton(/4:10 PM Ride to Soccer practice.*No driver yet/)).toBeVisible();
+});

@@ -27,6 +27,11 @@ test('Today, its overlap and an event', async ({ world }) => {
   await captureScreen(phone.page, 'event-repeat-end');
 });
 
+test('Today for a guardian from another family', async ({ world }) => {
+  const phone = await world.openPhone('Priya');
+  await captureScreen(phone.page, 'today-guardian');
+});
+
 test('Today on the first run', async ({ world }) => {
   const phone = await world.openPhone('Kim');
   await captureScreen(phone.page, 'today-first-run');

@@ -10,8 +10,8 @@ import { useRides } from './useRides';
 import { describeDrivers } from './wording';
 
 /**
- * Returns a function that says who drives to an event, such as `Sam there · Priya home`. It returns
- * null for an event without rides, and when the user drives all of them.
+ * Returns a function that says who drives for an entry, such as `Sam there · Priya home`. It returns
+ * null for an entry without rides, and when the user drives all of them.
  */
 export function useDriverSummary(): (entry: AgendaEntry) => string | null {
   const { id: userId } = useProfile();
@@ -29,9 +29,11 @@ export function useDriverSummary(): (entry: AgendaEntry) => string | null {
   );
 
   return (entry) => {
-    if (entry.kind !== 'event') return null;
-    const entryRides = (ridesByEventStart.get(entry.startTime) ?? []).filter((ride) =>
-      isDriveForEntry(convertToDrive(ride, userId), entry),
+    const { startTime } = entry.kind === 'event' ? entry : entry.drive.event;
+    const entryRides = (ridesByEventStart.get(startTime) ?? []).filter((ride) =>
+      entry.kind === 'event'
+        ? isDriveForEntry(convertToDrive(ride, userId), entry)
+        : ride.leg.id === entry.id,
     );
     if (entryRides.every(({ leg }) => leg.driverId === userId)) return null;
     return describeDrivers(entryRides, people);

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ActionCard, Button, HouseIllustration, Screen, Text, TextButton } from '@/components/ui';
-import { listDayItems } from '@/features/calendars/agenda/agenda';
+import { listDayItems, type DayItem } from '@/features/calendars/agenda/agenda';
 import { useUpcomingAgenda } from '@/features/calendars/agenda/useAgenda';
 import { SourceErrorLine } from '@/features/calendars/SourceErrorLine';
 import { useForcedRefresh } from '@/features/calendars/useForcedRefresh';
+import { addRiderItems } from '@/features/carpools/addRiderItems';
 import { useDrives } from '@/features/carpools/useDrives';
+import { useGuardianRides } from '@/features/carpools/useGuardianRides';
 import { countInboxItems, useInbox } from '@/features/family/useInbox';
 import { useNow } from '@/lib/runtime';
 import { useProfile, useTable } from '@/lib/sync/hooks';
@@ -23,13 +25,18 @@ export function TodayScreen(): ReactElement {
   const refreshCalendars = useForcedRefresh();
   const { id: userId } = useProfile();
   const agenda = useUpcomingAgenda(useDrives());
+  const guardianRides = useGuardianRides();
   const inbox = useInbox(agenda.overlaps);
   const hasCalendar = useTable('calendarSource').size > 0;
   const hasCircle = useTable('circle').size > 0;
 
   const stepCount = Number(!hasCalendar) + Number(!hasCircle);
   const tomorrow = addDays(now, 1);
-  const hasAgenda = hasCalendar || agenda.entries.length > 0;
+  const listItems = (day: Date): DayItem[] =>
+    addRiderItems(listDayItems(agenda, day, userId), guardianRides, day);
+  const todayItems = listItems(now);
+  const tomorrowItems = listItems(tomorrow);
+  const hasAgenda = hasCalendar || todayItems.length + tomorrowItems.length > 0;
 
   return (
     <Screen onRefresh={() => refreshCalendars()}>
@@ -48,14 +55,10 @@ export function TodayScreen(): ReactElement {
           <DayAgenda
             title="Today"
             day={now}
-            items={listDayItems(agenda, now, userId)}
+            items={todayItems}
             accessory={<TextButton label="Calendar" onPress={() => router.push('/calendar')} />}
           />
-          <DayAgenda
-            title="Tomorrow"
-            day={tomorrow}
-            items={listDayItems(agenda, tomorrow, userId)}
-          />
+          <DayAgenda title="Tomorrow" day={tomorrow} items={tomorrowItems} />
         </>
       )}
       {stepCount > 0 && <FirstSteps hasCalendar={hasCalendar} hasCircle={hasCircle} />}

@@ -8,6 +8,7 @@ import { useRows, useSync, useSyncStatus } from '@/lib/sync/hooks';
 import { formatPastTime } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/text';
 
+import { formatActionName } from '../wording';
 import { buildNudge } from './legEdits';
 import { describeOwnAvailability, describePendingClaim } from './legWording';
 import { useGuestLink } from '../guests/useGuestLink';
@@ -85,13 +86,13 @@ function OtherAnswerRow({ ride, person, isSuggested }: CandidateRowProps): React
     person.hasAccount || link?.hasEmail ? (
       <TextButton
         label="Nudge"
-        accessibilityLabel={`Nudge ${person.name}`}
+        accessibilityLabel={formatActionName(`Nudge ${person.name}`, ride, now)}
         onPress={() => sync.enqueue(buildNudge(leg, person.id, clock.getNow()))}
       />
     ) : (
       <TextButton
         label="Send link"
-        accessibilityLabel={`Send link to ${person.name}`}
+        accessibilityLabel={formatActionName(`Send link to ${person.name}`, ride, now)}
         onPress={shareLink}
       />
     );
