@@ -173,3 +173,13 @@ test('an assignment changes the counts on Family and on the list’s card', asyn
   await sam.launch('/organize?pane=lists');
   await expect(sam.getButton(/^Lake weekend, .*3 for you/)).toBeVisible();
 });
+
+test('a typed occasion survives a look at the holidays', async ({ world }) => {
+  const phone = await world.openPhone('Kim', '/lists/new');
+  await phone.getField('What’s it for?').fill('Hospital stay');
+
+  await phone.getControl('radio', 'Holiday').click();
+  await phone.getControl('radio', 'Other').click();
+
+  await expect(phone.getField('What’s it for?')).toHaveValue('Hospital stay');
+});

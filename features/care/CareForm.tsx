@@ -10,7 +10,7 @@ import {
 import { Button, DiscardGuard, Screen, ScreenTitle, StepScreen } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 
-export interface FormStep<Input extends FieldValues> {
+interface FormStep<Input extends FieldValues> {
   title: string;
   subtitle?: string;
   /** The fields that must be valid before the next step. */

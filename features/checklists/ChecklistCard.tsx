@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, Icon, IconBadge, Text } from '@/components/ui';
+import { Badge, Card, Icon, IconBadge, Text } from '@/components/ui';
 import { useNow } from '@/lib/runtime';
 import { useRow } from '@/lib/sync/hooks';
 import { joinDetails } from '@/utils/text';
@@ -18,14 +18,11 @@ interface ChecklistCardProps {
 
 export function ChecklistCard({ checklist, progress }: ChecklistCardProps): ReactElement {
   const circle = useRow('circle', checklist.scopeId);
-  const details = joinDetails(
-    formatDateRange(checklist, useNow()),
-    formatAudience(circle?.name),
-    circle && progress.assignedCount > 0 && `${progress.assignedCount} for you`,
-  );
+  const details = joinDetails(formatDateRange(checklist, useNow()), formatAudience(circle?.name));
+  const assignedLabel = circle && progress.assignedCount > 0 && `${progress.assignedCount} for you`;
   return (
     <Card
-      accessibilityLabel={`${checklist.title}, ${details}, ${formatProgress(progress)} done`}
+      accessibilityLabel={`${checklist.title}, ${joinDetails(details, assignedLabel)}, ${formatProgress(progress)} done`}
       onPress={() => router.push(`/lists/${checklist.id}`)}
     >
       <View className="flex-row items-center gap-3">
@@ -45,7 +42,11 @@ export function ChecklistCard({ checklist, progress }: ChecklistCardProps): Reac
         </View>
         <Icon name="chevron-forward" size={18} color="foreground-muted" />
       </View>
-      {progress.itemCount > 0 && <ProgressLine progress={progress} />}
+      {progress.itemCount > 0 && (
+        <ProgressLine progress={progress}>
+          {assignedLabel && <Badge tint="blue" label={assignedLabel} />}
+        </ProgressLine>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ProgressBar, Text } from '@/components/ui';
@@ -6,7 +6,13 @@ import { ProgressBar, Text } from '@/components/ui';
 import type { Progress } from './checklist';
 import { formatProgress } from './formatChecklist';
 
-export function ProgressLine({ progress }: { progress: Progress }): ReactElement {
+interface ProgressLineProps {
+  progress: Progress;
+  /** Follows the count. */
+  children?: ReactNode;
+}
+
+export function ProgressLine({ progress, children }: ProgressLineProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       <ProgressBar
@@ -15,6 +21,7 @@ export function ProgressLine({ progress }: { progress: Progress }): ReactElement
         className="flex-1"
       />
       <Text variant="secondary">{formatProgress(progress)}</Text>
+      {children}
     </View>
   );
 }

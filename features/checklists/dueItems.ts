@@ -11,7 +11,7 @@ export interface DueItem {
   dueAt: Date;
 }
 
-export interface RecipientContext {
+interface RecipientContext {
   userId: string;
   checklists: Table<'checklist'>;
   members: readonly Row<'circleMember'>[];

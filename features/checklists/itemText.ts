@@ -29,7 +29,7 @@ export function countLines(input: string): number {
   return input.split(LINE_BREAK).length;
 }
 
-export interface ParsedLines {
+interface ParsedLines {
   texts: string[];
   /** The lines that cannot be added, for the reason in `error`. */
   remainder: string;

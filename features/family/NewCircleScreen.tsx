@@ -23,7 +23,7 @@ export function NewCircleScreen(): ReactElement {
         />
       }
     >
-      <ScreenTitle title="New circle" subtitle="Only its members see what’s shared in it." />
+      <ScreenTitle title="New circle" subtitle="Only members see what’s in it." />
       <NewCircleFields form={form} />
       <DiscardGuard isDirty={form.isDirty} hasSaved={() => hasSaved.current} />
     </Screen>

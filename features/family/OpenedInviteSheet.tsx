@@ -50,13 +50,17 @@ function InvitePreview({ code, onClose }: { code: string; onClose(): void }): Re
 
   if (error) {
     const canRetry = !(error instanceof ApiError && error.isRefusal);
+    // The server's message for an unknown code assumes that it was typed.
+    const isUnknown = error instanceof ApiError && error.body.code === 'invite_not_found';
     return (
       <>
         <Notice
           role="alert"
           tint="orange"
           icon="information-circle-outline"
-          message={getUserMessage(error)}
+          message={
+            isUnknown ? 'This link no longer works. Ask for a new one.' : getUserMessage(error)
+          }
         />
         {canRetry && <Button size="large" label="Try again" onPress={() => refetch()} />}
         <Button

@@ -63,7 +63,7 @@ function describeConsequences(circle: Circle, person: Person): string {
     return 'They come off this circle’s rides and assignments, and their refills and care shuttles in it are deleted.';
   }
   const message = person.isMe
-    ? 'You’ll stop seeing its rides, lists and tasks. Your drives reopen, your assignments clear, and calendars you shared come back to you.'
-    : 'They’ll stop seeing its rides, lists and tasks. Their drives reopen, their assignments clear, and calendars they shared go back to them.';
+    ? 'You’ll stop seeing its rides, lists, tasks and care records. Your drives reopen, your assignments clear, and calendars you shared come back to you.'
+    : 'They’ll stop seeing its rides, lists, tasks and care records. Their drives reopen, their assignments clear, and calendars they shared go back to them.';
   return circle.isHousehold ? `${message} This frees a seat in the household’s plan.` : message;
 }

@@ -21,7 +21,7 @@ export function HouseholdStatusSheet({
   const wording = isHousehold
     ? {
         title: `Make ${circle.name} your household?`,
-        message: `A household holds up to ${MAX_HOUSEHOLD_SEATS} people with accounts, who share your plan. You can have one.`,
+        message: `A household holds up to ${MAX_HOUSEHOLD_SEATS} people with accounts, who share your plan. You can own only one.`,
         confirmLabel: 'Make it my household',
       }
     : {

@@ -11,7 +11,7 @@ import { useIsEntitled } from './useIsEntitled';
 
 const QUERY_KEY = ['assistAllowance'];
 
-export interface AssistAllowance {
+interface AssistAllowance {
   limit: number;
   remainingCount: number;
   resetsOn: string;

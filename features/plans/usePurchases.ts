@@ -10,7 +10,7 @@ import { PLAN_NAMES } from './currentPlan';
 import { isEntitled } from './entitlement';
 import { submitReceipt } from './submitStoreReceipt';
 
-export interface PurchaseNotice {
+interface PurchaseNotice {
   /** A `pending` purchase resolves without the user; a `failed` one needs another attempt. */
   status: 'pending' | 'failed';
   message: string;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Button, ButtonRow, Card, IconBadge, Text } from '@/components/ui';
 import { getPersonLabel, type People } from '@/features/people/people';
@@ -12,6 +12,9 @@ import { getRefillStatus, type Refill } from './refill';
 import { markOrdered, markPickedUp } from './refillActions';
 import { formatDaysLeft } from './refillLabels';
 import { RefillBadge, SupplyBar } from './SupplySummary';
+
+/** Below this width the icon is omitted, so that a long medication name is not split. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface RefillCardProps {
   refill: Refill;
@@ -26,6 +29,7 @@ export function RefillCard(props: RefillCardProps): ReactElement {
   const { refill, people, now, canEdit, showsPerson, onAskSomeone } = props;
   const { sync, userId } = useSession();
   const { clock } = useServices();
+  const { width, fontScale } = useWindowDimensions();
   const status = getRefillStatus(refill, now);
   const patient = people.get(refill.personId);
   const assignee = refill.assigneeId ? people.get(refill.assigneeId) : undefined;
@@ -37,7 +41,7 @@ export function RefillCard(props: RefillCardProps): ReactElement {
         onPress={() => router.push(`/refills/${refill.id}`)}
         className="min-h-11 flex-row items-center gap-3 active:opacity-60"
       >
-        <IconBadge icon="medkit-outline" tint="pink" />
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && <IconBadge icon="medkit-outline" tint="pink" />}
         <View className="flex-1">
           <Text variant="strong">{refill.name}</Text>
           <Text variant="secondary" numberOfLines={2}>
@@ -73,7 +77,7 @@ export function RefillCard(props: RefillCardProps): ReactElement {
           />
           {refill.scopeId !== userId && !assignee && (
             <Button
-              variant="secondary"
+              variant={status === 'due' ? 'ghost' : 'secondary'}
               label="Ask someone"
               accessibilityLabel={`Ask someone about ${refill.name}`}
               onPress={onAskSomeone}

@@ -42,7 +42,7 @@ export function MessageOwnerButton({ owner, patient }: MessageOwnerButtonProps):
   return (
     <>
       <Text variant="secondary" className="text-center">
-        Taken care of it? Ask {owner.name} to mark it, and the reminders move on.
+        Taken care of it? {owner.name} can mark it for you.
       </Text>
       <Button
         size="large"

@@ -6,7 +6,7 @@ export type Refill = Row<'medicationRefill'>;
 export type Supply = Pick<Refill, 'lastFilledAt' | 'supplyDays' | 'leadDays'>;
 
 /** `soon` is the week before the refill date. */
-export type RefillStatus = 'stocked' | 'soon' | 'due' | 'ordered';
+type RefillStatus = 'stocked' | 'soon' | 'due' | 'ordered';
 
 const SOON_DAY_COUNT = 7;
 const ESCALATION_DAY_COUNT = 2;

@@ -107,7 +107,7 @@ export function RideFields({ form: { control }, isNew }: FieldsProps): ReactElem
         name="pickupText"
         label="Pickup place"
         placeholder="Optional: front door, lobby"
-        hint="Drivers see this. Add where to, if they won’t know."
+        hint="Drivers see this, so add the destination too."
         returnKeyType="done"
       />
       {isNew && (

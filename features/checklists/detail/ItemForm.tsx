@@ -2,7 +2,7 @@ import { addDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, ButtonRow, DateTimeField, TextField } from '@/components/ui';
+import { Button, ButtonRow, DateTimeField } from '@/components/ui';
 import { setClockTime } from '@/features/nudges/quietHours';
 import { useNow, useServices } from '@/lib/runtime';
 import { buildUpdate } from '@/lib/sync/edits';
@@ -12,6 +12,7 @@ import { useAsyncPress } from '@/lib/useAsyncPress';
 import { DEFAULT_DUE_CLOCK_TIME, type ChecklistItem } from '../checklist';
 import { deleteItem } from '../itemActions';
 import { describeInvalidText, normalizeText } from '../itemText';
+import { ItemTextField } from '../ItemTextField';
 
 interface ItemFormProps {
   item: ChecklistItem;
@@ -51,11 +52,7 @@ export function ItemForm({ item, onDone, onSnooze }: ItemFormProps): ReactElemen
 
   return (
     <>
-      <TextField
-        label="Item"
-        multiline
-        submitBehavior="submit"
-        returnKeyType="done"
+      <ItemTextField
         value={text ?? item.text}
         error={errors.text}
         onChangeText={setText}

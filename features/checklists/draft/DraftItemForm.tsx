@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ChoiceChips, Field, TextField } from '@/components/ui';
+import { Button, ChoiceChips, Field } from '@/components/ui';
 import { useNow } from '@/lib/runtime';
 import { formatLongDate } from '@/utils/formatDate';
 
 import { describeInvalidText, normalizeText } from '../itemText';
+import { ItemTextField } from '../ItemTextField';
 import { computeDueAt, formatShortLeadTime, type DraftItem } from './draftItems';
 import type { Occasion } from './occasion';
 
@@ -34,16 +35,7 @@ export function DraftItemForm({ item, occasion, onSave }: DraftItemFormProps): R
 
   return (
     <>
-      <TextField
-        label="Item"
-        multiline
-        submitBehavior="submit"
-        returnKeyType="done"
-        value={text}
-        error={error}
-        onChangeText={setText}
-        onSubmitEditing={saveItem}
-      />
+      <ItemTextField value={text} error={error} onChangeText={setText} onSubmitEditing={saveItem} />
       {leadDays.length > 0 && (
         <Field
           label="How long before"

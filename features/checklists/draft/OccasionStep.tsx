@@ -48,6 +48,8 @@ interface OccasionStepProps {
 export function OccasionStep(props: OccasionStepProps): ReactElement {
   const { occasion, onOccasionChange, note, drafting, hasCurrentDraft } = props;
   const [pickerKind, setPickerKind] = useState<OccasionKind>('event');
+  // Keeps what was typed while a picker is shown.
+  const [typedOccasion, setTypedOccasion] = useState(BLANK_OCCASION);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isTyped = occasion !== null && !occasion.eventId && !occasion.holidayKey;
   const isExhausted = drafting.remainingCount === 0 && !hasCurrentDraft;
@@ -58,7 +60,8 @@ export function OccasionStep(props: OccasionStepProps): ReactElement {
       : null;
 
   function selectKind(kind: OccasionKind): void {
-    if (kind === 'other') return onOccasionChange(isTyped ? occasion : BLANK_OCCASION);
+    if (kind === 'other') return onOccasionChange(isTyped ? occasion : typedOccasion);
+    if (isTyped) setTypedOccasion(occasion);
     setPickerKind(kind);
     onOccasionChange(null);
   }

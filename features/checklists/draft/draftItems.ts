@@ -15,7 +15,7 @@ export interface DraftItem {
   isTyped: boolean;
 }
 
-export interface DraftGroup {
+interface DraftGroup {
   daysBefore: number | null;
   items: DraftItem[];
 }

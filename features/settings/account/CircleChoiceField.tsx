@@ -55,7 +55,7 @@ export function CircleChoiceField({
         <RowGroup>
           <ListRow
             title="Nobody, delete it"
-            subtitle="Its rides, lists and tasks go for everyone"
+            subtitle="Its rides, lists, tasks and care records go for everyone"
             titleColor="tint-pink-foreground"
             leading={<IconBadge icon="trash-outline" tint="pink" />}
             selection={{ role: 'radio', isSelected: newOwnerIds[circle.id] === null }}

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import metadata from 'moment-timezone/data/meta/latest.json';
 
-export type TimeZoneOption = {
+type TimeZoneOption = {
   /** The IANA name. */
   name: string;
   city: string;
@@ -18,7 +18,7 @@ export function isKnownTimeZone(name: string): boolean {
   return moment.tz.zone(name) !== null;
 }
 
-export function describeTimeZone(name: string): TimeZoneOption {
+function describeTimeZone(name: string): TimeZoneOption {
   return {
     name,
     city: name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' '),
