@@ -88,7 +88,7 @@ export function DeleteAccountScreen(): ReactElement {
         <RowGroup>
           <ListRow
             title="Your things are deleted"
-            subtitle="Your profile, the calendars you added, your refills, and your private tasks and lists."
+            subtitle="Your profile, the calendars you added, your own medications, and everything private."
             leading={<IconBadge icon="trash-outline" tint="pink" />}
           />
           {unsharedCircles.length > 0 && (
@@ -100,7 +100,7 @@ export function DeleteAccountScreen(): ReactElement {
           )}
           <ListRow
             title="Circles carry on without you"
-            subtitle="Shared tasks and lists stay. Rides you were driving open up again."
+            subtitle="Shared tasks, lists and refills for others stay. Rides you were driving open up again."
             leading={<IconBadge icon="car-outline" tint="orange" />}
           />
         </RowGroup>
