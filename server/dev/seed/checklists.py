@@ -10,6 +10,8 @@ from dev.seed.seeder import Seeder, derive_sample_id
 from porchlight.accounts.users import get_user
 from porchlight.checklists.assists import MONTHLY_ASSIST_LIMIT, get_period_start
 from porchlight.checklists.models import ChecklistItem
+from porchlight.nudges.models import TargetType
+from porchlight.nudges.planner import delete_target_nudges
 from porchlight.sync.transaction import Transaction
 
 
@@ -78,6 +80,7 @@ def _seed_checklist(seeder: Seeder, title: str, items: list[SampleItem], **value
             if item.is_done:
                 row = transaction.get_readable_row(ChecklistItem, derive_sample_id(item.text))
                 row.done, row.done_at = True, transaction.now
+                delete_target_nudges(transaction, TargetType.ITEM, [row.id])
 
     seeder.run_as(DANA.id, tick_items)
 
