@@ -87,3 +87,11 @@ test('a guardian without the event sees their rider’s leg', async ({ world }) 
 
   await expect(phone.getButton(/4:10 PM Ride to Soccer practice.*No driver yet/)).toBeVisible();
 });
+
+test('the user’s own drive is left out of who else drives', async ({ world }) => {
+  const phone = await world.openPhone('Dana');
+
+  await phone.getButton(/^I’ll drive: /).click();
+
+  await expect(phone.getButton(/Leave 4:10 PM\W+Priya home\W+You drive/)).toBeVisible();
+});

@@ -36,8 +36,6 @@ test('a date and its sheets', async ({ world }) => {
   await captureSheet(phone.page, 'carpool-end');
   await chooseMenuAction(phone, 'Delete the series');
   await captureSheet(phone.page, 'carpool-delete');
-  await phone.getButton(/Invite a driver/).click();
-  await captureSheet(phone.page, 'carpool-invite');
   await chooseMenuAction(phone, 'Change this date');
   await captureScreen(phone.page, 'carpool-edit-date', 1200);
   await phone.getButton('Add a guest driver').click();
@@ -51,6 +49,8 @@ test('a date and its sheets', async ({ world }) => {
   await phone.getButton('Skip it').click();
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   await captureScreen(phone.page, 'carpool-skipped');
+  await phone.getButton(/Invite a driver/).click();
+  await captureSheet(phone.page, 'carpool-invite');
 });
 
 test('guests, a conflict and a pending claim', async ({ world }) => {

@@ -36,7 +36,7 @@ export async function addLongTasks(account: ApiAccount): Promise<void> {
   for (let index = 0; index < ROW_COUNT; index++) {
     await account.mutate('task', 'create', {
       scopeId: account.userId,
-      title: `Prepare for the ${LONG_TITLE}, ${index + 1}`,
+      title: `${LONG_TITLE}, ${index + 1}`,
       dueAt: addMinutes(START_TIME, 60 + 10 * index).toISOString(),
     });
   }

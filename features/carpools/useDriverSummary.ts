@@ -10,10 +10,10 @@ import { useRides } from './useRides';
 import { describeDrivers } from './wording';
 
 /**
- * Returns a function that says who drives for an entry, such as `Sam there · Priya home`. It returns
- * null for an entry without rides, and when the user drives all of them.
+ * Returns a function that says who else drives for an entry, such as `Sam there · Priya home`. The
+ * text is empty for an entry without rides, and when the user drives all of them.
  */
-export function useDriverSummary(): (entry: AgendaEntry) => string | null {
+export function useDriverSummary(): (entry: AgendaEntry) => string {
   const { id: userId } = useProfile();
   const rides = useRides();
   const people = usePeople();
@@ -35,7 +35,6 @@ export function useDriverSummary(): (entry: AgendaEntry) => string | null {
         ? isDriveForEntry(convertToDrive(ride, userId), entry)
         : ride.leg.id === entry.id,
     );
-    if (entryRides.every(({ leg }) => leg.driverId === userId)) return null;
-    return describeDrivers(entryRides, people);
+    return entryRides.length === 0 ? '' : describeDrivers(entryRides, people, userId);
   };
 }

@@ -57,13 +57,18 @@ export function describeAnswers(
   return `${formatNames(people, waitingIds)} ${verb} answered yet`;
 }
 
-/** `Sam there · Priya home`, for the legs of one date. */
-export function describeDrivers(dateRides: readonly Ride[], people: People): string {
+/** `Sam there · Priya home`, for the legs of one date, except those of `omittedDriverId`. */
+export function describeDrivers(
+  dateRides: readonly Ride[],
+  people: People,
+  omittedDriverId?: string,
+): string {
   const activeLegs = dateRides.map(({ leg }) => leg).filter((leg) => leg.status !== 'cancelled');
   if (activeLegs.length === 0) return describeCancellation(dateRides[0]?.carpool);
   if (activeLegs.every((leg) => !leg.driverId && !leg.requestedDriverId)) return 'No driver yet';
   return joinDetails(
     ...activeLegs.map(({ direction, driverId, requestedDriverId }) => {
+      if (driverId === omittedDriverId) return null;
       const label = DIRECTION_LABELS[direction].toLowerCase();
       if (driverId) return `${getPersonName(people, driverId)} ${label}`;
       if (requestedDriverId) return `${getPersonName(people, requestedDriverId)} asked (${label})`;

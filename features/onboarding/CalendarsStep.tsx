@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, HouseIllustration, Notice, StepScreen } from '@/components/ui';
 import { AddCalendarTiles } from '@/features/calendars/AddCalendarTiles';
@@ -7,8 +8,12 @@ import { formatList } from '@/utils/text';
 
 import type { OnboardingStepProps } from './OnboardingStepProps';
 
+/** On a shorter screen, the illustration would push a tile out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+
 export function CalendarsStep({ progress, onDone }: OnboardingStepProps): ReactElement {
   const labels = useRows('calendarSource').map((source) => source.label);
+  const { height } = useWindowDimensions();
   const hasSources = labels.length > 0;
 
   return (
@@ -25,7 +30,7 @@ export function CalendarsStep({ progress, onDone }: OnboardingStepProps): ReactE
         />
       }
     >
-      <HouseIllustration width={220} />
+      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <HouseIllustration width={220} />}
       {hasSources && (
         <Notice
           tint="green"

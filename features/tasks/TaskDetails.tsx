@@ -27,13 +27,14 @@ export function TaskDetails({ task }: { task: Task }): ReactElement {
   const repeat = getRepeat(task);
   const assignee = people.get(task.assigneeId ?? '');
   const recipient = people.get(member?.userId ?? member?.guardianId ?? task.ownerId);
+  const undatedHint = task.doneAt ? null : 'Add a date to get a nudge';
   const openForm = () => router.push(`/tasks/${task.id}/edit`);
 
   return (
     <RowGroup>
       <ListRow
         title={task.dueAt ? formatDayAndTime(new Date(task.dueAt), now) : 'Anytime'}
-        subtitle={task.dueAt ? 'Due' : 'Add a date to get a nudge'}
+        subtitle={task.dueAt ? 'Due' : undatedHint}
         leading={<IconBadge icon="time-outline" />}
         hasChevron
         onPress={openForm}

@@ -38,7 +38,7 @@ function describeItem({ entry, ownDrives }: DayItem, now: Date): string {
 interface AgendaRowProps {
   item: DayItem;
   day: Date;
-  driverSummary: string | null;
+  driverSummary: string;
 }
 
 export function AgendaRow({ item, day, driverSummary }: AgendaRowProps): ReactElement {
@@ -74,7 +74,7 @@ export function AgendaRow({ item, day, driverSummary }: AgendaRowProps): ReactEl
       </View>
       <View
         testID="source-color"
-        className="h-9 w-1 rounded-full"
+        className="min-h-9 w-1 self-stretch rounded-full"
         style={{ backgroundColor: entry.kind === 'event' ? entry.source.color : primary }}
       />
       <View className="flex-1">
@@ -86,7 +86,7 @@ export function AgendaRow({ item, day, driverSummary }: AgendaRowProps): ReactEl
             {detail}
           </Text>
         )}
-        {driverSummary && (
+        {driverSummary !== '' && (
           <View className="flex-row items-center gap-1">
             <Icon name="car-outline" size={15} color="foreground-muted" />
             <Text variant="secondary" className="flex-1">

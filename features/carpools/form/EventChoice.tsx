@@ -1,7 +1,16 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 
-import { ActionCard, IconBadge, ListRow, RowGroup, Text, TextField } from '@/components/ui';
+import {
+  ActionCard,
+  Button,
+  EmptyState,
+  IconBadge,
+  ListRow,
+  RowGroup,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useNow } from '@/lib/runtime';
 import type { Row, Table } from '@/lib/sync/entities';
 import { useRows, useSync, useTable } from '@/lib/sync/hooks';
@@ -94,12 +103,19 @@ export function EventChoice({ onSelect }: { onSelect(eventId: string): void }): 
           Search by name to find later ones.
         </Text>
       )}
-      {matches.length === 0 && (
+      {upcomingEvents.length > 0 && matches.length === 0 && (
         <Text color="foreground-muted" className="text-center">
-          {query
-            ? 'Nothing coming up has that name.'
-            : 'Events from your calendars show up here too.'}
+          Nothing coming up has that name.
         </Text>
+      )}
+      {upcomingEvents.length === 0 && (
+        <EmptyState
+          icon="calendar-outline"
+          title="Nothing coming up yet"
+          message="Add the team’s or the school’s calendar, and its events show up here."
+        >
+          <Button label="Add a calendar" onPress={() => router.push('/calendars')} />
+        </EmptyState>
       )}
     </>
   );
