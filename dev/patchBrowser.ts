@@ -2,6 +2,13 @@ import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { simulateFontScale } from './simulateFontScale';
 
+/** A browser scrolls a clipped view to reveal a focused field, which shifts an opening sheet. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLElement && getComputedStyle(target).overflow === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
 /** Fills the gaps between react-native-web and a phone that the preview would otherwise show. */
 export function patchBrowser(): void {
   // react-native-web lacks the first two, and always reports a screen reader.
@@ -10,6 +17,8 @@ export function patchBrowser(): void {
     sendAccessibilityEvent: () => undefined,
     isScreenReaderEnabled: async () => false,
   });
+
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
 
   const fontScale = localStorage.getItem('porchlight-dev.fontScale');
   if (fontScale) simulateFontScale(Number(fontScale));

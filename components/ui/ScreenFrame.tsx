@@ -9,6 +9,7 @@ import { useAsyncPress, type PressHandler } from '@/lib/useAsyncPress';
 import { IconButton } from './IconButton';
 import { getBottomPadding } from './getBottomPadding';
 import { useIsSheetOpen } from './openSheets';
+import { ScreenFooter } from './ScreenFooter';
 import { useColors } from './useColors';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
@@ -57,12 +58,11 @@ export function ScreenFrame({
       )}
       {children}
       {footer ? (
-        <View
-          className="gap-2 px-gutter pt-3"
-          style={{ paddingBottom: isAboveBottomInset ? MIN_EDGE_INSET : getBottomPadding(insets) }}
+        <ScreenFooter
+          bottomPadding={isAboveBottomInset ? MIN_EDGE_INSET : getBottomPadding(insets)}
         >
           {footer}
-        </View>
+        </ScreenFooter>
       ) : null}
     </View>
   );

@@ -5,12 +5,14 @@ import { useStore } from 'zustand';
 
 import { expireToast, showErrorToast, TOAST_DURATION_MS, toastStore, undoToast } from '@/lib/toast';
 
+import { footerHeightStore } from './ScreenFooter';
 import { useIsScreenReaderEnabled } from './screenReader';
 import { Text } from './Text';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
-/** Clears the tab bar and a pinned button. */
-const BOTTOM_OFFSET = 78;
+const TAB_BAR_HEIGHT = 54;
+/** Covers the padding around the tab bar or a footer. */
+const BOTTOM_GAP = 24;
 /** Reaching Undo with a screen reader takes longer than a tap. */
 const SCREEN_READER_DURATION_MS = 20_000;
 
@@ -18,6 +20,7 @@ export function ToastHost(): ReactElement | null {
   const { toast } = useStore(toastStore);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const controlsHeight = Math.max(useStore(footerHeightStore), TAB_BAR_HEIGHT);
   const durationMs = useIsScreenReaderEnabled() ? SCREEN_READER_DURATION_MS : TOAST_DURATION_MS;
 
   useEffect(() => {
@@ -33,7 +36,7 @@ export function ToastHost(): ReactElement | null {
       role="status"
       pointerEvents={toast.onUndo ? 'auto' : 'none'}
       className="absolute inset-x-gutter min-h-[52px] flex-row items-center rounded-field bg-foreground px-4"
-      style={{ bottom: Math.max(keyboardHeight, insets.bottom, 8) + BOTTOM_OFFSET }}
+      style={{ bottom: Math.max(keyboardHeight, insets.bottom, 8) + controlsHeight + BOTTOM_GAP }}
     >
       <Text color="background" className="flex-1 py-3">
         {toast.message}
