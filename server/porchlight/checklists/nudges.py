@@ -1,11 +1,10 @@
 """Plans the nudges of a checklist item."""
 
-from porchlight.accounts.users import get_user
 from porchlight.checklists.models import Checklist, ChecklistItem
-from porchlight.circles.membership import find_member
+from porchlight.nudges.assignments import notify_assignee
 from porchlight.nudges.due import plan_due_nudges
-from porchlight.nudges.models import NudgeActions, TargetType
-from porchlight.nudges.planner import Target, Wording, replace_nudges, send_notice
+from porchlight.nudges.models import TargetType
+from porchlight.nudges.planner import Target, replace_nudges
 from porchlight.sync.transaction import Transaction
 
 
@@ -24,18 +23,13 @@ def replan_item_nudges(transaction: Transaction, checklist: Checklist, item: Che
     replace_nudges(transaction, _get_target(item), plan)
 
 
-def notify_assignee(transaction: Transaction, checklist: Checklist, item: ChecklistItem) -> None:
-    """Tells an assignee who can read `item` that the acting user has asked them."""
-    if item.done or item.assignee_id is None or item.assignee_id == transaction.user_id:
-        return
-    assignee = find_member(transaction, item.scope_id, item.assignee_id)
-    if assignee is None or assignee.user_id is None:
-        return
-    requester_name = get_user(transaction, transaction.user_id).display_name
-    body = f"{requester_name} asked you, for {checklist.title}."
-    wording = Wording(item.text, body, NudgeActions.NONE)
-    recipient = get_user(transaction, assignee.user_id)
-    send_notice(transaction, _get_target(item), "assigned", recipient, wording)
+def notify_item_assignee(
+    transaction: Transaction, checklist: Checklist, item: ChecklistItem
+) -> None:
+    if not item.done:
+        notify_assignee(
+            transaction, _get_target(item), item.assignee_id, item.text, checklist.title
+        )
 
 
 def _get_target(item: ChecklistItem) -> Target:

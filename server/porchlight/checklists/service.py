@@ -11,7 +11,7 @@ from sqlmodel import func, select
 
 from porchlight.calendars.models import Event
 from porchlight.checklists.models import Checklist, ChecklistItem
-from porchlight.checklists.nudges import notify_assignee, replan_item_nudges
+from porchlight.checklists.nudges import notify_item_assignee, replan_item_nudges
 from porchlight.checklists.schemas import NewChecklist, NewChecklistItem
 from porchlight.circles.membership import list_members, require_people
 from porchlight.circles.models import MemberKind
@@ -78,7 +78,7 @@ def create_item(transaction: Transaction, creation: Creation[NewChecklistItem]) 
     transaction.session.add(item)
     if item.due_at:
         replan_item_nudges(transaction, checklist, item)
-    notify_assignee(transaction, checklist, item)
+    notify_item_assignee(transaction, checklist, item)
 
 
 def update_item(transaction: Transaction, item: ChecklistItem, edit: Edit) -> None:
@@ -96,7 +96,7 @@ def update_item(transaction: Transaction, item: ChecklistItem, edit: Edit) -> No
         delete_target_nudges(transaction, TargetType.ITEM, [item.id])
     replan_item_nudges(transaction, checklist, item)
     if is_reassigned:
-        notify_assignee(transaction, checklist, item)
+        notify_item_assignee(transaction, checklist, item)
 
 
 def delete_item(transaction: Transaction, item: ChecklistItem) -> None:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 
+from porchlight.nudges.assignments import notify_assignee
 from porchlight.nudges.due import plan_due_nudges
 from porchlight.nudges.models import TargetType
 from porchlight.nudges.planner import Target, replace_nudges_in_bulk
@@ -11,7 +12,7 @@ from porchlight.tasks.models import Task
 
 def replan_task_nudges(transaction: Transaction, tasks: Iterable[Task]) -> None:
     plans = {
-        Target(TargetType.TASK, task.id, task.scope_id): plan_due_nudges(
+        _get_target(task): plan_due_nudges(
             transaction,
             scope_id=task.scope_id,
             owner_id=task.owner_id,
@@ -24,3 +25,12 @@ def replan_task_nudges(transaction: Transaction, tasks: Iterable[Task]) -> None:
         for task in tasks
     }
     replace_nudges_in_bulk(transaction, plans)
+
+
+def notify_task_assignee(transaction: Transaction, task: Task) -> None:
+    if task.done_at is None:
+        notify_assignee(transaction, _get_target(task), task.assignee_id, task.title)
+
+
+def _get_target(task: Task) -> Target:
+    return Target(TargetType.TASK, task.id, task.scope_id)

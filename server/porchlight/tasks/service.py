@@ -7,7 +7,7 @@ from porchlight.nudges.planner import delete_target_nudges
 from porchlight.sync.entity import Creation, Edit
 from porchlight.sync.transaction import Transaction
 from porchlight.tasks.models import MONTHLY_INTERVAL_DAYS, Task
-from porchlight.tasks.nudges import replan_task_nudges
+from porchlight.tasks.nudges import notify_task_assignee, replan_task_nudges
 from porchlight.tasks.schemas import TaskFields
 
 
@@ -21,6 +21,7 @@ def create_task(transaction: Transaction, creation: Creation[TaskFields]) -> Non
     _check_due_date(task)
     _check_assignee(transaction, task)
     _save_task(transaction, task)
+    notify_task_assignee(transaction, task)
 
 
 def update_task(transaction: Transaction, task: Task, edit: Edit) -> None:
@@ -32,6 +33,7 @@ def update_task(transaction: Transaction, task: Task, edit: Edit) -> None:
             message="Only the person who added this task can change who sees it.",
             field="scopeId",
         )
+    is_reassigned = edit.changes.get("assignee_id", task.assignee_id) != task.assignee_id
     edit.apply_to(task)
     if "due_at" in edit.changes:
         _check_due_date(task)
@@ -39,7 +41,12 @@ def update_task(transaction: Transaction, task: Task, edit: Edit) -> None:
         _check_assignee(transaction, task)
     elif is_moved:
         _clear_assignee_outside_scope(transaction, task)
+    if is_moved or is_reassigned or task.done_at is not None:
+        # Withdraws a waiting request to the assignee, which replanning would keep.
+        delete_target_nudges(transaction, TargetType.TASK, [task.id])
     _save_task(transaction, task)
+    if is_moved or is_reassigned:
+        notify_task_assignee(transaction, task)
 
 
 def delete_task(transaction: Transaction, task: Task) -> None:

@@ -6,6 +6,7 @@ import pytest
 from porchlight.circles.membership import find_member
 from porchlight.workflows.remove_member import remove_member
 from tests.checklists.support import TOMORROW, create_checklist, create_item
+from tests.support.nudges import list_nudges
 
 
 @pytest.fixture
@@ -17,10 +18,6 @@ def checklist_id(dana, circle_id):
 def item_id(dana, sam, checklist_id):
     """Assigned to Sam and due tomorrow."""
     return create_item(dana, checklist_id, assigneeId=sam.id, dueAt=TOMORROW)
-
-
-def list_nudges(account, kind):
-    return [nudge for nudge in account.list_rows("nudge") if nudge["kind"] == kind]
 
 
 def find_first_nudge(account):

@@ -14,7 +14,7 @@ def parse_wall_time(text):
 
 
 def list_fire_times(account):
-    instants = [datetime.fromisoformat(nudge["fireAt"]) for nudge in list_nudges(account)]
+    instants = [datetime.fromisoformat(nudge["fireAt"]) for nudge in list_nudges(account, "due")]
     return [instant.astimezone(ZONE).strftime("%d %H:%M") for instant in instants]
 
 
@@ -78,7 +78,22 @@ def test_snooze_restarts_the_series(server, dana):
 def test_nudges_go_only_to_the_assignee(dana, sam, circle_id):
     create_task(dana, scopeId=circle_id, assigneeId=sam.id)
 
-    assert (len(list_nudges(dana)), len(list_nudges(sam))) == (0, 5)
+    assert (len(list_nudges(dana)), len(list_nudges(sam, "due"))) == (0, 5)
+
+
+def test_the_assignee_of_an_undated_task_is_told(dana, sam, circle_id):
+    create_task(dana, scopeId=circle_id, assigneeId=sam.id, dueAt=None)
+
+    [notice] = list_nudges(sam)
+    assert (notice["title"], notice["body"]) == ("Sign trip form", "Dana asked you.")
+
+
+def test_reassigning_a_task_withdraws_the_request(dana, sam, circle_id):
+    task_id = create_task(dana, scopeId=circle_id, assigneeId=sam.id)
+
+    dana.update_row("task", task_id, assigneeId=dana.id)
+
+    assert list_nudges(sam) == []
 
 
 def test_guardian_gets_a_tracked_persons_nudges(dana, sam, circle_id):
