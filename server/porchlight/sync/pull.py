@@ -31,7 +31,7 @@ class ChangeReader:
         self._removal_query = _select_changes(
             SyncRemoval, col(SyncRemoval.table_name), col(SyncRemoval.row_id)
         )
-        self._scope_query = select(*SyncScope.__table__.columns).where(  # type: ignore[attr-defined]
+        self._scope_query = select(SyncScope).where(
             col(SyncScope.id).in_(build_readable_scopes_query(context.membership_query))
         )
 

@@ -122,7 +122,7 @@ class Transaction:
         self.require_scopes([scope_id])
         self.session.flush()
         self.session.exec(delete(SyncScope).where(col(SyncScope.id) == scope_id))
-        self.session.exec(select(func.pg_notify(CHANGE_CHANNEL, str(scope_id))))  # type: ignore[call-overload]
+        self.session.connection().execute(select(func.pg_notify(CHANGE_CHANNEL, str(scope_id))))
         self.session.expunge_all()
         self._deleted_scope_ids.add(scope_id)
 
