@@ -27,8 +27,9 @@ export function unfoldLines(text: string): string {
     // The feed was written from an indented template: this whitespace is not line folding.
     lines = lines.replace(/\n[ \t]+(?=[A-Z-]+[;:])/g, '\n');
   }
-  // A fold may follow a blank line. An unbounded quantifier would be quadratic on many of them.
-  return lines.replace(/[\r\n]{1,6}[ \t]/g, '');
+  // A fold may follow a blank line. An unbounded quantifier would be quadratic on many of them,
+  // and an optional one is more than twice as slow as this alternation without a JIT.
+  return lines.replace(/\r?\n(?:[ \t]|[\r\n]{1,5}[ \t])/g, '');
 }
 
 /** Drops what precedes the calendar, such as a byte order mark or a server's warning. */
