@@ -5,6 +5,7 @@ from functools import partial
 from typing import Annotated, Any
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Depends, Response
 from pydantic_core import to_json
 
@@ -21,6 +22,9 @@ from porchlight.sync.schemas import (
     derive_sync_reply_schema,
 )
 
+MAX_CONCURRENT_FIRST_SYNCS = 2
+"""A first sync is CPU-bound and holds all of its rows in memory, so more at once gain nothing."""
+
 
 def create_sync_router(
     context: Context,
@@ -31,14 +35,21 @@ def create_sync_router(
     """Builds the routes for `entities`. `get_user_id` is the dependency that authenticates."""
     router = APIRouter()
     reader = ChangeReader(context, entities)
+    first_sync_limiter = CapacityLimiter(MAX_CONCURRENT_FIRST_SYNCS)
     entities_by_name = {entity.name: entity for entity in entities}
     request_schema = derive_mutations_request_schema(entities)
 
+    def serialize_changes(user_id: UUID, cursor: str) -> bytes:
+        return to_json(reader.read_changes(user_id, cursor))
+
     @router.get("/sync", response_model=derive_sync_reply_schema(entities))
-    def pull_changes(user_id: Annotated[UUID, Depends(get_user_id)], since: str = "") -> Response:
+    async def pull_changes(
+        user_id: Annotated[UUID, Depends(get_user_id)], since: str = ""
+    ) -> Response:
         """Returns what changed since the cursor `since`, or everything without one."""
-        changes = reader.read_changes(user_id, since)
-        return Response(to_json(changes), media_type="application/json")
+        limiter = None if since else first_sync_limiter
+        body = await to_thread.run_sync(serialize_changes, user_id, since, limiter=limiter)
+        return Response(body, media_type="application/json")
 
     @router.post("/mutations")
     def push_mutations(
