@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
 
+/** Text that the full title size would spread over many lines, or break inside a word. */
+const LONG_TITLE_PATTERN = /.{33}|\S{14}/;
+
 interface ScreenTitleProps {
   title: string;
   /** A plain line above the title, as on the tabs. */
@@ -28,7 +31,7 @@ export function ScreenTitle({
       <View className={`flex-1 ${isLargeText ? 'min-w-[170px]' : ''}`}>
         {overline ? <Text variant="secondary">{overline}</Text> : null}
         {label ? <Text variant="label">{label}</Text> : null}
-        <Text variant="title">{title}</Text>
+        <Text variant={LONG_TITLE_PATTERN.test(title) ? 'longTitle' : 'title'}>{title}</Text>
         {subtitle ? <Text color="foreground-muted">{subtitle}</Text> : null}
       </View>
       {accessory}

@@ -8,6 +8,7 @@ import { useColors } from './useColors';
 const VARIANT_CLASSES = {
   display: 'font-heading text-[44px] leading-[54px]',
   title: 'font-heading text-[32px] leading-[40px]',
+  longTitle: 'font-heading text-[24px] leading-[31px]',
   section: 'font-heading text-[21px] leading-[28px]',
   cardTitle: 'font-body-semibold text-[18px] leading-[24px]',
   strong: 'font-body-semibold text-[16px] leading-[22px]',
@@ -24,7 +25,7 @@ const VARIANT_CLASSES = {
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 const MUTED_VARIANTS: TextVariant[] = ['secondary', 'label', 'caption'];
-const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'section'];
+const HEADING_VARIANTS: TextVariant[] = ['display', 'title', 'longTitle', 'section'];
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

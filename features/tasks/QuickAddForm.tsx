@@ -98,8 +98,8 @@ export function QuickAddForm({ onDone }: { onDone(): void }): ReactElement {
           </View>
         )}
       </TextField>
-      <View className="flex-row items-center justify-between gap-3 px-1">
-        <Text variant="secondary" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-3 px-1">
+        <Text variant="secondary" className="shrink">
           {circle ? `Shared with ${circle.name}` : 'Only you will see this'}
         </Text>
         <TextButton label="More options" onPress={openFullForm} />
